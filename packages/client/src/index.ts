@@ -1,0 +1,6 @@
+export * from './apiClient';
+export * from './apiError';
+export * from './coalesceCalls';
+export * from './commandPoller';
+export type { EventStream, EventStreamHandlers } from './eventStream';
+export * from './transport';
