@@ -66,6 +66,8 @@ export interface FakePhoneControls
     Pick<FakeNotifications, 'tapNotification'> {
   getState: () => FakePhoneState;
   setState: (changes: FakePhoneChanges) => void;
+  /** Applies `changes` while the app is in the background, as a visit to the Settings app does. */
+  changeSystemSettings: (changes: FakePhoneChanges) => void;
   watchState: (onChange: (state: FakePhoneState) => void) => Unsubscribe;
   getRecords: () => FakePhoneRecords;
   watchRecords: (onChange: (records: FakePhoneRecords) => void) => Unsubscribe;
@@ -118,6 +120,11 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
   const controls: FakePhoneControls = {
     getState: store.getState,
     setState: (changes) => applyChanges(store, changes),
+    changeSystemSettings: (changes) => {
+      const { isInForeground } = store.getState();
+      applyChanges(store, { isInForeground: false });
+      applyChanges(store, { isInForeground, ...changes });
+    },
     watchState: store.subscribe,
     getRecords: records.getState,
     watchRecords: records.subscribe,

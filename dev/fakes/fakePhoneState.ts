@@ -51,7 +51,7 @@ export type FakePhoneChanges = Partial<Omit<FakePhoneState, 'permissions'>> & {
 };
 
 /** Haight Street at Cole Street, inside the preview's map. */
-export const DEFAULT_POSITION: Coordinates = { lat: 37.76954, lng: -122.45082 };
+export const DEFAULT_POSITION: Coordinates = { lat: 37.7696, lng: -122.45023 };
 
 export function createPermissionStatuses(status: PermissionStatus): PermissionStatuses {
   return {
