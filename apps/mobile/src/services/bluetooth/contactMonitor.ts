@@ -1,0 +1,68 @@
+import { getBeaconId, type Device, type Item, type LocationFix } from '@nearhand/core';
+
+import { createEmitter } from '../../lib/emitter';
+import type { Unsubscribe } from '../../platform/subscription';
+import type { AccountContext } from '../serviceContext';
+import type { BeaconScanner } from './beaconScanner';
+
+export type ContactTarget = ({ type: 'item' } & Item) | ({ type: 'device' } & Device);
+
+/** Bluetooth contact between this phone and one of the user's items or earbuds. */
+export interface Contact {
+  target: ContactTarget;
+  /** The phone's position at the time. */
+  fix: LocationFix;
+}
+
+export interface ContactMonitor {
+  watchContacts: (listener: (contact: Contact) => void) => Unsubscribe;
+}
+
+export function startContactMonitor(
+  context: AccountContext,
+  scanner: BeaconScanner,
+): ContactMonitor {
+  const { adapters, cache, position, scope, userId } = context;
+  const contacts = createEmitter<Contact>();
+
+  function listEarbuds(): Device[] {
+    const devices = cache.getResource('devices') ?? [];
+    return devices.filter(({ ownerId, pairing }) => ownerId === userId && pairing !== null);
+  }
+
+  function findTarget(beaconId: string): ContactTarget | null {
+    const item = cache.getResource('items')?.find((candidate) => candidate.beaconId === beaconId);
+    if (item) {
+      return { type: 'item', ...item };
+    }
+
+    const earbuds = listEarbuds().find(
+      ({ pairing }) => pairing && getBeaconId(pairing.peripheralId) === beaconId,
+    );
+    return earbuds ? { type: 'device', ...earbuds } : null;
+  }
+
+  async function recordContact(beaconId: string): Promise<void> {
+    const target = findTarget(beaconId);
+    const fix = target && (await position.getRecentFix());
+    if (target && fix) {
+      contacts.emit({ target, fix });
+    }
+  }
+
+  async function recordConnectedEarbuds(): Promise<void> {
+    if (listEarbuds().length > 0 && scanner.statusStore.getState().status === 'on') {
+      const peripherals = await adapters.bluetooth.listConnectedPeripherals();
+      await Promise.all(
+        peripherals.map(({ peripheralId }) => recordContact(getBeaconId(peripheralId))),
+      );
+    }
+  }
+
+  scope.addCleanup(
+    scanner.watchSamples(({ beaconId }) => scope.trackTask(recordContact(beaconId))),
+  );
+  scope.addPeriodicTask(recordConnectedEarbuds);
+
+  return { watchContacts: contacts.subscribe };
+}

@@ -1,0 +1,71 @@
+import { coalesceCalls } from '@nearhand/client';
+import { SECOND_MS } from '@nearhand/core';
+
+import type { Advertisement, ScanMode } from '../../platform/bluetooth';
+import type { Unsubscribe } from '../../platform/subscription';
+import type { AccountContext } from '../serviceContext';
+import type { BluetoothStatusStore } from './bluetoothStatus';
+
+// Android allows five scan starts in 30 s, so a low-latency scan outlasts its screen.
+const LOW_LATENCY_HOLD_MS = 15 * SECOND_MS;
+
+export interface ScanController {
+  /** Scans at full speed until the returned function is called. */
+  requestLowLatency: () => Unsubscribe;
+}
+
+/** Runs the phone's one Bluetooth scan in the cheapest mode that satisfies every caller. */
+export function startScanController(
+  { adapters, scope }: AccountContext,
+  statusStore: BluetoothStatusStore,
+  onAdvertisement: (advertisement: Advertisement) => void,
+): ScanController {
+  let activeMode: ScanMode | null = null;
+  let requestCount = 0;
+  let holdUntilMs = 0;
+  let isDisposed = false;
+
+  function getRequiredMode(): ScanMode | null {
+    if (isDisposed || statusStore.getState().status !== 'on') {
+      return null;
+    }
+    const isLowLatencyRequested = requestCount > 0 || Date.now() < holdUntilMs;
+    return isLowLatencyRequested && adapters.appState.isInForeground() ? 'lowLatency' : 'lowPower';
+  }
+
+  const applyRequiredMode = coalesceCalls(async () => {
+    const mode = getRequiredMode();
+    if (mode === activeMode) {
+      return;
+    }
+
+    activeMode = null;
+    await (mode === null
+      ? adapters.bluetooth.stopScan()
+      : adapters.bluetooth.startScan(mode, onAdvertisement));
+    activeMode = mode;
+  });
+
+  function syncScan(): void {
+    scope.trackTask(applyRequiredMode());
+  }
+
+  scope.addPeriodicTask(applyRequiredMode);
+  scope.addCleanup(statusStore.subscribe(syncScan));
+  scope.addCleanup(adapters.appState.watchForegroundState(syncScan));
+  scope.addCleanup(() => {
+    isDisposed = true;
+    syncScan();
+  });
+
+  return {
+    requestLowLatency: () => {
+      requestCount += 1;
+      syncScan();
+      return () => {
+        requestCount -= 1;
+        holdUntilMs = Date.now() + LOW_LATENCY_HOLD_MS;
+      };
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { coalesceCalls } from '@nearhand/client';
+import { routes } from '@nearhand/core';
+import { shallow as areShallowEqual } from 'zustand/vanilla/shallow';
+
+import type { AccountContext } from '../serviceContext';
+
+/** Returns a function that declares this device's capabilities if the server's copy differs. */
+export function startCapabilitySync(context: AccountContext): () => Promise<void> {
+  const { adapters, api, cache, deviceId, scope } = context;
+
+  const syncCapabilities = coalesceCalls(async () => {
+    const device = cache.getResource('devices')?.find(({ id }) => id === deviceId);
+    const capabilities = await adapters.deviceControl.getCapabilities();
+
+    if (device && !areShallowEqual(device.capabilities, capabilities)) {
+      await api.request(routes.updateCapabilities, { body: capabilities });
+      await cache.refreshResources(['devices']);
+    }
+  });
+
+  // Device admin can be withdrawn in system settings, which sends the app no event.
+  scope.addPeriodicTask(syncCapabilities);
+
+  return syncCapabilities;
+}

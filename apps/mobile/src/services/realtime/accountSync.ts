@@ -1,0 +1,63 @@
+import { resourceNameSchema } from '@nearhand/core';
+
+import { getErrorMessage } from '../../lib/errors';
+import { BACKGROUND_RESOURCES } from '../cache/resources';
+import { isDeviceLocked } from '../device/deviceState';
+import type { ItemLocator } from '../items/itemLocator';
+import type { NotificationInbox } from '../notificationInbox';
+import type { AccountContext } from '../serviceContext';
+import type { EventChannel } from './eventChannel';
+import { startLiveSync } from './liveSync';
+
+interface AccountSyncDependencies {
+  channel: EventChannel;
+  inbox: NotificationInbox;
+  itemLocator: ItemLocator;
+}
+
+/** Keeps the account's data current on an unlocked device, and off a lost or erased one. */
+export function startAccountSync(
+  context: AccountContext,
+  { channel, inbox, itemLocator }: AccountSyncDependencies,
+): void {
+  const { adapters, cache, connection, deviceState, outbox, scope, storage } = context;
+  // A watch's screens read the watch lists, so its cache holds only what the services need.
+  const resourceNames =
+    adapters.deviceInfo.kind === 'watch' ? BACKGROUND_RESOURCES : resourceNameSchema.options;
+  const liveSync = startLiveSync(context, channel, () =>
+    isDeviceLocked(deviceState.getState()) ? [] : resourceNames,
+  );
+
+  async function removeCachedData(): Promise<void> {
+    cache.queryClient.clear();
+    // The persister writes on a timer, which Android pauses in the background.
+    await Promise.all([storage.writeValue('queryCache', ''), itemLocator.clearLocations()]);
+  }
+
+  function notifyOfRefusal(error: unknown): void {
+    if (!adapters.appState.isInForeground()) {
+      const alert = {
+        title: "Your request didn't go through",
+        body: getErrorMessage(error),
+        link: null,
+      };
+      scope.trackTask(inbox.showLocalAlert(alert));
+    }
+  }
+
+  scope.addCleanup(
+    deviceState.subscribe((state) =>
+      scope.trackTask(isDeviceLocked(state) ? removeCachedData() : liveSync.refreshAll()),
+    ),
+  );
+  scope.addCleanup(
+    channel.watchEvents((event) => {
+      if (event.type === 'notificationCreated') {
+        scope.trackTask(inbox.showNotification(event.notification));
+      }
+    }),
+  );
+  scope.addCleanup(connection.watchReconnection(outbox.retryNow));
+  scope.addCleanup(channel.watchConnection(outbox.retryNow));
+  scope.addCleanup(outbox.watchRefusals(notifyOfRefusal));
+}

@@ -1,0 +1,94 @@
+import { createApiClient } from '@nearhand/client';
+import { GUEST_SESSION_TTL_MS, routes, type User } from '@nearhand/core';
+import { createStore } from 'zustand/vanilla';
+
+import { createResourceCache } from '../cache/resourceCache';
+import type { PositionState } from '../location/positionTracker';
+import { createOutbox } from '../outbox/outbox';
+import { outboxStateSchema } from '../outbox/outboxState';
+import { openEventChannel } from '../realtime/eventChannel';
+import { startLiveSync } from '../realtime/liveSync';
+import type { AppContext, ViewerServices } from '../serviceContext';
+import { createPersistentStore, type ReadonlyStore } from '../storage/persistentStore';
+import { createTaskScope, type TaskScope } from '../taskScope';
+import { createSessionApi } from './sessionApi';
+
+export interface GuestServices extends ViewerServices {
+  email: string;
+  expiresAtMs: number;
+  scope: TaskScope;
+}
+
+/** A guest session exists only in memory, beside the phone's own session. */
+export interface GuestService {
+  store: ReadonlyStore<{ guest: GuestServices | null }>;
+  signIn: (email: string, code: string) => Promise<void>;
+  signOut: () => void;
+}
+
+function startGuestServices(
+  context: AppContext,
+  token: string,
+  user: User,
+  onExpired: () => void,
+): GuestServices {
+  const scope = createTaskScope(context.adapters.crashReporter);
+  const api = createSessionApi(context.transport, token, onExpired);
+  const cache = createResourceCache(api);
+  const memoryStore = createPersistentStore(outboxStateSchema.parse({}), () => Promise.resolve());
+  const outbox = createOutbox({ api, cache, scope, store: memoryStore });
+  // A guest never learns the position of the phone that they borrowed.
+  const position = { store: createStore<PositionState>(() => ({ currentFix: null })) };
+  const expiresAtMs = Date.now() + GUEST_SESSION_TTL_MS;
+
+  startLiveSync({ ...context, cache, scope }, openEventChannel(context, token, scope), () => [
+    'devices',
+  ]);
+  scope.addCleanup(context.connection.watchReconnection(outbox.retryNow));
+  scope.addPeriodicTask(() => {
+    if (Date.now() >= expiresAtMs) {
+      onExpired();
+    }
+  });
+
+  return {
+    userId: user.id,
+    email: user.email,
+    deviceId: null,
+    api,
+    cache,
+    outbox,
+    position,
+    scope,
+    expiresAtMs,
+  };
+}
+
+export function createGuestService(context: AppContext): GuestService {
+  const store = createStore<{ guest: GuestServices | null }>(() => ({ guest: null }));
+
+  function endSession(guest: GuestServices): void {
+    guest.scope.dispose();
+    if (store.getState().guest === guest) {
+      store.setState({ guest: null });
+    }
+  }
+
+  return {
+    store,
+    signIn: async (email, code) => {
+      const { token, user } = await createApiClient(context.transport).request(routes.verifyCode, {
+        body: { email, code },
+      });
+      const guest = startGuestServices(context, token, user, () => endSession(guest));
+      store.setState({ guest });
+    },
+    signOut: () => {
+      const { guest } = store.getState();
+      if (guest) {
+        endSession(guest);
+        guest.scope.trackTask(guest.api.request(routes.signOut, {}));
+      }
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import { createApiClient } from '@nearhand/client';
+import { routes } from '@nearhand/core';
+
+import { generateId } from '../../lib/generateId';
+import type { AccountServices } from '../accountServices';
+import type { AppContext } from '../serviceContext';
+import { createSessionStorage } from '../storage/sessionStorage';
+import {
+  getDeviceRegistration,
+  readCredentials,
+  writeCredentials,
+  type Credentials,
+} from './credentials';
+import { createSessionLifecycle, type SessionLifecycle } from './sessionLifecycle';
+
+export interface SessionService extends Pick<SessionLifecycle, 'store' | 'getAccount'> {
+  restoreSession: () => Promise<void>;
+  requestCode: (email: string) => Promise<void>;
+  signIn: (email: string, code: string) => Promise<void>;
+  /** Signs this lost device in again with `code`, which gives it the right to end lost mode. */
+  endLostMode: (account: AccountServices, code: string) => Promise<void>;
+  /** Rejects, and changes nothing, when the server cannot revoke the session. */
+  signOut: (account: AccountServices) => Promise<void>;
+  deleteAccount: (account: AccountServices) => Promise<void>;
+}
+
+async function verifyCode(
+  { adapters, transport }: AppContext,
+  email: string,
+  code: string,
+): Promise<Credentials> {
+  const body = { email, code, device: await getDeviceRegistration(adapters) };
+  const { token, user, deviceId } = await createApiClient(transport).request(routes.verifyCode, {
+    body,
+  });
+  if (deviceId === null) {
+    throw new Error('POST /auth/verify returned no deviceId for a request with a device.');
+  }
+
+  return { token, deviceId, userId: user.id, email: user.email };
+}
+
+export function createSessionService(context: AppContext): SessionService {
+  const { adapters, transport } = context;
+  const lifecycle = createSessionLifecycle(context);
+
+  async function restoreSession(): Promise<void> {
+    try {
+      const credentials = await readCredentials(adapters);
+      if (credentials) {
+        await lifecycle.startSession(credentials);
+        return;
+      }
+
+      // A phone restored from another's backup has that phone's data, but not its credentials.
+      await createSessionStorage(adapters).removeAll();
+      lifecycle.setState({ status: 'signedOut', reason: null });
+    } catch (error) {
+      adapters.crashReporter.reportError(error);
+      lifecycle.setState({ status: 'storageUnavailable' });
+    }
+  }
+
+  return {
+    store: lifecycle.store,
+    getAccount: lifecycle.getAccount,
+    restoreSession,
+    requestCode: async (email) => {
+      await createApiClient(transport).request(routes.requestCode, { body: { email } });
+    },
+    signIn: async (email, code) => {
+      const credentials = await verifyCode(context, email, code);
+      await writeCredentials(adapters, credentials);
+      await lifecycle.startSession(credentials);
+    },
+    endLostMode: (account, code) =>
+      lifecycle.runRevokingRequest(async () => {
+        const credentials = await verifyCode(context, account.email, code);
+        await writeCredentials(adapters, credentials);
+        await createApiClient(transport, () => credentials.token)
+          .request(routes.createCommand, {
+            body: {
+              id: generateId(),
+              targetId: credentials.deviceId,
+              type: 'lost',
+              lostMode: { enabled: false },
+            },
+          })
+          .finally(() => lifecycle.startSession(credentials));
+      }),
+    signOut: (account) =>
+      lifecycle.runRevokingRequest(async () => {
+        await account.api.request(routes.signOut, {});
+        await lifecycle.endSession('requested');
+      }),
+    deleteAccount: (account) =>
+      lifecycle.runRevokingRequest(async () => {
+        await account.api.request(routes.deleteUser, {});
+        await lifecycle.endSession('accountDeleted');
+      }),
+  };
+}
