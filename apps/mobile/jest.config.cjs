@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@scure',
   'supercluster',
   'kdbush',
+  'p-timeout',
 ];
 
 /** @type {import('jest').Config} */
