@@ -5,6 +5,11 @@ import { getAgeMs } from './time';
 // Half of the Earth's circumference: a larger radius has no meaning.
 const MAX_ACCURACY_M = 20_000_000;
 
+/** True when `timestamp` is further ahead of `nowMs` than clock skew explains. */
+export function isFutureTimestamp(timestamp: string, nowMs: number): boolean {
+  return getAgeMs(timestamp, nowMs) < -MAX_CLOCK_SKEW_MS;
+}
+
 /** Returns the reason that `fix` must not be stored or shown, or null for a valid fix. */
 export function getFixRejectionCode(fix: LocationFix, nowMs: number): ReportRejectionCode | null {
   const isAccuracyInRange = fix.accuracyM >= 0 && fix.accuracyM <= MAX_ACCURACY_M;
@@ -16,7 +21,7 @@ export function getFixRejectionCode(fix: LocationFix, nowMs: number): ReportReje
   if (fix.lat === 0 && fix.lng === 0) {
     return 'zero_coordinates';
   }
-  if (getAgeMs(fix.observedAt, nowMs) < -MAX_CLOCK_SKEW_MS) {
+  if (isFutureTimestamp(fix.observedAt, nowMs)) {
     return 'future_timestamp';
   }
   return null;

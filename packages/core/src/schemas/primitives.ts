@@ -5,10 +5,22 @@ import { MAX_BLOB_BYTES, MAX_PAGE_SIZE, PUBLIC_KEY_BYTES } from '../limits';
 
 export const idSchema = z.guid().toLowerCase();
 
+const MAX_TIMESTAMP_MS = Date.parse('9999-12-31T23:59:59.999Z');
+
+function isTimestampInRange(timestamp: string): boolean {
+  // An offset moves a time by less than a day, so only the first and the last year need parsing.
+  if (timestamp >= '1971' && timestamp < '9999') {
+    return true;
+  }
+
+  const timeMs = Date.parse(timestamp);
+  return timeMs >= 0 && timeMs <= MAX_TIMESTAMP_MS;
+}
+
 export const timestampSchema = z.iso
   .datetime({ offset: true })
   .max(40)
-  .refine((timestamp) => timestamp >= '1970', 'Must not be before 1970.');
+  .refine(isTimestampInRange, 'Must be in the years 1970 to 9999, in UTC.');
 
 export const beaconIdSchema = z
   .string()

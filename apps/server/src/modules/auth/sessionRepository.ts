@@ -1,0 +1,59 @@
+import type { SessionScope } from '@nearhand/core';
+
+import { getTimestamp, type Clock } from '../../clock';
+import { batchCalls } from '../../db/batchCalls';
+import type { Database, Db } from '../../db/database';
+import type { SessionsTable } from '../../db/tables';
+
+export type Session = Omit<SessionsTable, 'createdAt'>;
+export type SessionLoader = (tokenHash: string) => Promise<Session | undefined>;
+
+const FIND_SESSIONS_SQL = `
+  select token_hash as "tokenHash", user_id as "userId", device_id as "deviceId", scope,
+    expires_at as "expiresAt"
+  from sessions
+  where token_hash = any($1) and (expires_at is null or expires_at > $2)
+`;
+
+export function createSessionLoader({ pool }: Database, clock: Clock): SessionLoader {
+  return batchCalls(async (tokenHashes) => {
+    const { rows } = await pool.query<Session>({
+      name: 'find_sessions',
+      text: FIND_SESSIONS_SQL,
+      values: [tokenHashes, getTimestamp(clock)],
+    });
+
+    const sessions = new Map(rows.map((session) => [session.tokenHash, session]));
+    return tokenHashes.map((tokenHash) => sessions.get(tokenHash));
+  });
+}
+
+export async function insertSession(db: Db, session: SessionsTable): Promise<void> {
+  await db.insertInto('sessions').values(session).execute();
+}
+
+export async function listSignedInDeviceIds(db: Db, userId: string): Promise<string[]> {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('deviceId')
+    .distinct()
+    .where('userId', '=', userId)
+    .execute();
+  return sessions.flatMap((session) => session.deviceId ?? []);
+}
+
+export async function setDeviceSessionScope(
+  db: Db,
+  deviceId: string,
+  scope: SessionScope,
+): Promise<void> {
+  await db.updateTable('sessions').set({ scope }).where('deviceId', '=', deviceId).execute();
+}
+
+export async function deleteSession(db: Db, tokenHash: string): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function deleteDeviceSessions(db: Db, deviceId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('deviceId', '=', deviceId).execute();
+}

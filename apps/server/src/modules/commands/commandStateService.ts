@@ -1,0 +1,48 @@
+import {
+  COMMAND_TTL_MS,
+  commandSchema,
+  createFailedResult,
+  type CommandState,
+} from '@nearhand/core';
+
+import { getTimestamp } from '../../clock';
+import type { AppContext } from '../../context';
+import { publishEvent } from '../../realtime/eventBus';
+import { updateCommands, type CommandFilter, type CommandRow } from './commandRepository';
+
+export interface CommandStatus {
+  state: CommandState;
+  reason?: string;
+}
+
+export function publishCommand(context: AppContext, row: CommandRow): void {
+  const event = { type: 'commandUpdated', command: commandSchema.parse(row) } as const;
+  publishEvent(context, [row.ownerId, row.senderId], event, { isAboutItem: row.itemId !== null });
+}
+
+/** Changes the commands that match `filter` and publishes each one. */
+export async function transitionCommands(
+  context: AppContext,
+  filter: CommandFilter,
+  { state, reason }: CommandStatus,
+): Promise<void> {
+  const commands = await updateCommands(context.db, filter, {
+    state,
+    reason: reason ?? null,
+    updatedAt: getTimestamp(context.clock),
+  });
+
+  for (const command of commands) {
+    publishCommand(context, command);
+  }
+}
+
+/** Fails the commands that match `filter` and were not delivered within COMMAND_TTL_MS. */
+export async function expireCommands(context: AppContext, filter: CommandFilter): Promise<void> {
+  const createdUntil = getTimestamp(context.clock, -COMMAND_TTL_MS);
+  await transitionCommands(
+    context,
+    { ...filter, states: ['queued'], createdUntil },
+    createFailedResult('expired'),
+  );
+}

@@ -1,0 +1,36 @@
+import type { Db } from '../../db/database';
+import { getTargetColumns, type TargetReference } from '../targets/targetRepository';
+
+export async function insertFoundAlerts(
+  db: Db,
+  target: TargetReference,
+  userIds: string[],
+): Promise<void> {
+  await db
+    .insertInto('foundAlerts')
+    .values(userIds.map((userId) => ({ userId, ...getTargetColumns(target) })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteFoundAlerts(
+  db: Db,
+  targetId: string,
+  userIds: string[],
+): Promise<void> {
+  await db
+    .deleteFrom('foundAlerts')
+    .where('targetId', '=', targetId)
+    .where('userId', 'in', userIds)
+    .execute();
+}
+
+/** Deletes the target's alerts and returns their user ids. Of concurrent calls, one gets each id. */
+export async function takeFoundAlerts(db: Db, targetId: string): Promise<string[]> {
+  const alerts = await db
+    .deleteFrom('foundAlerts')
+    .where('targetId', '=', targetId)
+    .returning('userId')
+    .execute();
+  return alerts.map((alert) => alert.userId);
+}

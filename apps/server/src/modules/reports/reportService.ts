@@ -1,0 +1,103 @@
+import {
+  getFixRejectionCode,
+  type LocationReport,
+  type ReportBatch,
+  type ReportBatchResult,
+} from '@nearhand/core';
+
+import { clampTimestamp } from '../../clock';
+import type { AppContext } from '../../context';
+import { createForbiddenError, createNotFoundError } from '../../http/httpError';
+import type { DeviceReference } from '../devices/deviceRepository';
+import { fireFoundAlerts } from '../foundAlerts/foundAlertService';
+import { evaluateGeofences } from '../geofences/geofenceEvaluationService';
+import { requireDevice } from '../targets/targetService';
+import { publishUpload } from './reportEvents';
+import { claimSatelliteSend } from './satelliteService';
+import type { StoredReport, Upload } from './uploadRepository';
+
+function normalizeBattery(battery: ReportBatch['battery']): Upload['battery'] {
+  if (typeof battery !== 'number') {
+    return battery;
+  }
+  return battery >= 0 && battery <= 100 ? Math.round(battery) : null;
+}
+
+/** Sorts before clamping, which can give several reports the same time. */
+function normalizeReports(reports: LocationReport[], nowMs: number): StoredReport[] {
+  return reports
+    .toSorted((first, second) => Date.parse(first.observedAt) - Date.parse(second.observedAt))
+    .map((report) => ({
+      id: report.id,
+      lat: report.lat,
+      lng: report.lng,
+      accuracyM: report.accuracyM,
+      observedAt: clampTimestamp(report.observedAt, nowMs),
+      label: report.label || null,
+      source: report.source ?? 'self',
+    }));
+}
+
+/** Commits the upload, then sends its events and alerts. */
+async function processUpload(context: AppContext, upload: Upload): Promise<void> {
+  const device = await context.batched.storeUpload(upload);
+  if (device === undefined) {
+    throw createNotFoundError('device');
+  }
+
+  publishUpload(context, device);
+  if (device.hasGeofences && upload.reports.length > 0) {
+    await evaluateGeofences(context, device.ownerId);
+  }
+  if (device.hasFoundAlerts) {
+    await fireFoundAlerts(context, { ...device, type: 'device' });
+  }
+}
+
+/** Keeps the device online without changing its location or its battery level. */
+export function markDeviceSeen(context: AppContext, deviceId: string): Promise<void> {
+  return processUpload(context, { deviceId, battery: undefined, reports: [] });
+}
+
+export async function storeReports(
+  context: AppContext,
+  device: DeviceReference,
+  batch: ReportBatch,
+): Promise<ReportBatchResult> {
+  const nowMs = context.clock.getNowMs();
+  const accepted: LocationReport[] = [];
+  const rejected: ReportBatchResult['rejected'] = [];
+
+  for (const report of batch.reports) {
+    const { id, source } = report;
+    const code = getFixRejectionCode(report, nowMs);
+    if (code !== null) {
+      rejected.push({ id, code });
+    } else if (source === 'satellite' && !(await claimSatelliteSend(context, device.ownerId, id))) {
+      rejected.push({ id, code: 'satellite_rate_limited' });
+    } else {
+      accepted.push(report);
+    }
+  }
+
+  await processUpload(context, {
+    deviceId: device.id,
+    battery: normalizeBattery(batch.battery),
+    reports: normalizeReports(accepted, nowMs),
+  });
+  return { rejected };
+}
+
+export async function storeEarbudsReports(
+  context: AppContext,
+  userId: string,
+  deviceId: string,
+  batch: ReportBatch,
+): Promise<ReportBatchResult> {
+  const device = await requireDevice(context, userId, deviceId, 'view');
+  if (device.role !== 'owner' || device.peripheralId === null) {
+    throw createForbiddenError('You can only update the location of your own earbuds.');
+  }
+
+  return storeReports(context, device, batch);
+}

@@ -1,0 +1,92 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { SECOND_MS } from '@nearhand/core';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+
+import { createPool } from '../db/database';
+import type { BusMessage } from './eventBus';
+import type { SocketServer } from './socketTypes';
+
+// One connection listens, one publishes and one reads attachments.
+const POOL_SIZE = 3;
+const FLUSH_DELAY_MS = 10;
+const ATTACHMENT_TTL_MS = 5 * SECOND_MS;
+// The adapter tries to restore its listening connection at least every 3 s.
+const LISTENER_RECOVERY_MS = 3.5 * SECOND_MS;
+
+interface ClusterRelayOptions {
+  databaseUrl: string;
+  logger: Logger;
+  onMessage: (message: BusMessage) => void;
+  /** Called after a database outage, during which messages from other processes were lost. */
+  onRecovered: () => void;
+}
+
+export interface ClusterRelay {
+  send: (message: BusMessage) => void;
+  close: () => Promise<void>;
+}
+
+/** The adapter never releases a listening connection that failed, which would exhaust the pool. */
+function watchListenerConnection(pool: pg.Pool, onRecovered: () => void): void {
+  const acquiredClients = new Set<pg.PoolClient>();
+  let isRecovering = false;
+
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) => {
+    client.once('end', () => {
+      if (acquiredClients.has(client)) {
+        client.release(true);
+        isRecovering = true;
+      }
+    });
+  });
+  pool.on('acquire', () => {
+    if (isRecovering) {
+      isRecovering = false;
+      setTimeout(onRecovered, LISTENER_RECOVERY_MS).unref();
+    }
+  });
+}
+
+/** Exchanges bus messages with the other server processes, in one NOTIFY for each flush. */
+export function createClusterRelay(io: SocketServer, options: ClusterRelayOptions): ClusterRelay {
+  const { logger } = options;
+  const pool = createPool(options.databaseUrl, POOL_SIZE, logger);
+  let pendingMessages: BusMessage[] = [];
+
+  watchListenerConnection(pool, options.onRecovered);
+  io.adapter(
+    createAdapter(pool, {
+      cleanupInterval: ATTACHMENT_TTL_MS,
+      errorHandler: (err) => logger.warn({ err }, 'Cannot relay events between processes'),
+    }),
+  );
+  io.on('messages', (messages) => messages.forEach(options.onMessage));
+
+  function flushMessages(): void {
+    if (pendingMessages.length > 0) {
+      io.serverSideEmit('messages', pendingMessages);
+      pendingMessages = [];
+    }
+  }
+
+  return {
+    send: (message) => {
+      if (pendingMessages.length === 0) {
+        setTimeout(flushMessages, FLUSH_DELAY_MS);
+      }
+      pendingMessages.push(message);
+    },
+    close: async () => {
+      flushMessages();
+      await io.sockets.adapter.close();
+      // The pool drops queries that are still waiting for a connection when it ends.
+      await setImmediate();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+// Generous, because these limits only stop a hung test. Timings are measured in bench/.
+const TIMEOUT_MS = 60_000;
+
+export default defineConfig({
+  test: {
+    name: 'server',
+    testTimeout: TIMEOUT_MS,
+    hookTimeout: TIMEOUT_MS,
+    expect: { poll: { timeout: TIMEOUT_MS / 2, interval: 10 } },
+  },
+});
