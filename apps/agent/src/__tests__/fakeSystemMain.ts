@@ -1,0 +1,4 @@
+import { runCli } from '../cli';
+import { createFakeSystem } from './fakeSystem';
+
+await runCli(createFakeSystem(console.log));

@@ -1,0 +1,4 @@
+import { runCli } from './cli';
+import { createHostSystem } from './system/hostSystem';
+
+await runCli(createHostSystem());

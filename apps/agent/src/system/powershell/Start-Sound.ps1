@@ -1,0 +1,3 @@
+$ErrorActionPreference = 'Stop'
+
+[System.Media.SoundPlayer]::new($env:NEARHAND_SOUND_PATH).PlaySync()
