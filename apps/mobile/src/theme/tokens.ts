@@ -11,6 +11,7 @@ export const FIXED_COLORS = {
   navyBorder: '#2E3B57',
   navyCaption: '#8FA9F8',
   navyText: '#C7D6FE',
+  navyWarning: '#E2902A',
   stalePin: '#808C9E',
   backdrop: '#0B1220',
 };
@@ -78,3 +79,6 @@ export const RADII = { control: 8, card: 12, panel: 20, sheet: 24, full: 9999 };
 
 export const PRESS_FEEDBACK_MS = 150;
 export const SHEET_SPRING = { damping: 30, stiffness: 300, mass: 1, overshootClamping: true };
+
+/** Only for what floats over the map or a screen. Cards have a hairline border instead. */
+export const FLOATING_SHADOW = { boxShadow: '0px 2px 8px rgba(11, 18, 32, 0.16)' };

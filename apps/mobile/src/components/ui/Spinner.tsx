@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import type { ColorName } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+export function Spinner({ color = 'link' }: { color?: ColorName }): ReactElement {
+  const { colors } = useTheme();
+  return <ActivityIndicator color={colors[color]} />;
+}

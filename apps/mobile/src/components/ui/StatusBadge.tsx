@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TONES, type Tone } from './tones';
+import { Typography } from './Typography';
+
+export interface StatusBadgeProps {
+  label: string;
+  tone: Tone;
+}
+
+export function StatusBadge({ label, tone }: StatusBadgeProps): ReactElement {
+  return (
+    <View className={`rounded-full px-2.5 py-1 ${TONES[tone].fillClassName}`}>
+      <Typography variant="captionMedium" color={TONES[tone].text}>
+        {label}
+      </Typography>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { getErrorMessage } from '../../lib/errors';
+
+export function showToast(text: string, type: 'success' | 'error' = 'success'): void {
+  Toast.show({ type, text1: text });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
+}
