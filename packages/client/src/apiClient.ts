@@ -10,11 +10,13 @@ interface RequestParts {
   body?: unknown;
 }
 
+export type RequestInput<R extends Route> = RouteInput<R> & RequestParts;
+
 export interface ApiClient {
   /** Example: `api.request(routes.renameDevice, { params: { id }, body: { name } })`. */
   request: <R extends Route>(
     route: R,
-    input: RouteInput<R> & RequestParts,
+    input: RequestInput<R>,
   ) => Promise<RouteResponse<R>>;
 }
 

@@ -14,3 +14,18 @@ export function getInitials(displayName: string): string {
   const words = displayName.trim().split(/\s+/).slice(0, 2);
   return words.map((word) => truncateText(word, 1).toUpperCase()).join('');
 }
+
+function foldName(name: string): string {
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Ignores letter case, extra spaces, and the curly quotes that phone keyboards substitute. */
+export function areNamesEquivalent(first: string, second: string): boolean {
+  return foldName(first) === foldName(second);
+}

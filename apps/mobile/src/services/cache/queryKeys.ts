@@ -5,7 +5,7 @@ export const queryKeys = {
   getCommandsKey: (targetId: string): string[] => ['commands', targetId],
   getHistoryKey: (targetId: string): string[] => ['history', targetId],
   getWatchListKey: (name: ResourceName): string[] => ['watch', name],
+  getApprovalCodeKey: (publicKey: string): string[] => ['approvalCode', publicKey],
   allCommands: ['commands'],
-  capabilities: ['capabilities'],
   connectedPeripherals: ['connectedPeripherals'],
 };

@@ -29,6 +29,8 @@ export interface SatelliteSender {
   /** Sends the phone's location as soon as the link is connected. */
   queueSend: () => void;
   cancelSend: () => void;
+  /** Forgets a finished send. A queued one continues. */
+  clearResult: () => void;
 }
 
 async function sendLocation(
@@ -120,5 +122,10 @@ export async function createSatelliteSender(
     getLastSentAtMs,
     queueSend,
     cancelSend: () => finishSend('idle'),
+    clearResult: () => {
+      if (stopWatchingLink === null) {
+        finishSend('idle');
+      }
+    },
   };
 }
