@@ -1,0 +1,92 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SheetHandle } from '../../components/ui/SheetHandle';
+import { RADII, SHEET_SPRING } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { TargetMap, type TargetMapProps } from '../map/TargetMap';
+import { useTabBarHeight } from './useTabBarHeight';
+
+const COLLAPSED_INDEX = 0;
+const MIDDLE_INDEX = 1;
+const TITLE_HEIGHT = 68;
+const MIN_LIST_HEIGHT = 400;
+
+interface MapSheetLayoutProps extends PropsWithChildren<
+  Omit<TargetMapProps, 'padding' | 'viewport'>
+> {
+  /** Stays at the bottom of the screen at each height of the sheet. */
+  bottomBar?: ReactNode;
+}
+
+/** The one map, with `children` in a sheet of three heights above it. */
+export function MapSheetLayout({
+  bottomBar,
+  children,
+  ...mapProps
+}: MapSheetLayoutProps): ReactElement {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { width, height } = useSafeAreaFrame();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [sheetIndex, setSheetIndex] = useState(MIDDLE_INDEX);
+
+  const collapsedHeight = useTabBarHeight() + TITLE_HEIGHT;
+  const middleHeight = Math.round(
+    mapProps.selectedId ? height * 0.645 : Math.max(height * 0.56, MIN_LIST_HEIGHT),
+  );
+  const snapPoints = useMemo(
+    () => [collapsedHeight, middleHeight, '100%'],
+    [collapsedHeight, middleHeight],
+  );
+  const bottom = sheetIndex === COLLAPSED_INDEX ? collapsedHeight : middleHeight;
+  const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+  useEffect(
+    () => sheetRef.current?.snapToIndex(MIDDLE_INDEX),
+    [mapProps.listKey, mapProps.selectedId],
+  );
+
+  return (
+    <View className="flex-1 overflow-hidden bg-background">
+      <TargetMap
+        {...mapProps}
+        padding={padding}
+        viewport={{ width, height: height - top - bottom }}
+      />
+      <BottomSheet
+        ref={sheetRef}
+        index={MIDDLE_INDEX}
+        snapPoints={snapPoints}
+        topInset={top + 4}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        animationConfigs={SHEET_SPRING}
+        // By default the sheet is one accessibility element, which hides its content from VoiceOver.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        handleComponent={SheetHandle}
+        backgroundStyle={{
+          backgroundColor: colors.background,
+          borderRadius: RADII.sheet,
+          boxShadow: '0px -2px 12px rgba(11, 18, 32, 0.12)',
+        }}
+        onChange={setSheetIndex}
+      >
+        {children}
+      </BottomSheet>
+      {bottomBar}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { usePlatform } from '../../context/serviceContexts';
+import type { MapViewProps } from '../../platform/map';
+import { useTheme } from '../../theme/useTheme';
+
+const NO_PADDING = { top: 0, bottom: 0 };
+
+type ThemedMapProps = Pick<MapViewProps, 'camera' | 'markers'> & Partial<MapViewProps>;
+
+/** The platform's map, following the colour scheme and Reduce Motion. */
+export function ThemedMap(mapProps: ThemedMapProps): ReactElement {
+  const { MapView } = usePlatform();
+  const { colorScheme } = useTheme();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <MapView
+      colorScheme={colorScheme}
+      isCameraAnimated={!isMotionReduced}
+      padding={NO_PADDING}
+      circles={[]}
+      polylines={[]}
+      {...mapProps}
+    />
+  );
+}
