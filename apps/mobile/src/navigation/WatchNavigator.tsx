@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { WatchDetailScreen } from '../screens/watch/WatchDetailScreen';
+import { WatchListScreen } from '../screens/watch/WatchListScreen';
+import { WatchMenuScreen } from '../screens/watch/WatchMenuScreen';
+import { Stack, StackNavigator } from './StackNavigator';
+
+export function WatchNavigator(): ReactElement {
+  return (
+    <StackNavigator>
+      <Stack.Screen name="WatchMenu" component={WatchMenuScreen} />
+      <Stack.Screen name="WatchList" component={WatchListScreen} />
+      <Stack.Screen name="WatchDetail" component={WatchDetailScreen} />
+    </StackNavigator>
+  );
+}
