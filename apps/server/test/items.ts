@@ -4,7 +4,7 @@ import type { DirectReport, Item, ItemInput, ItemShare, NetworkReport } from '@n
 
 import { getTimestamp } from '../src/clock';
 import { createHttpClient, getBody } from './httpClient';
-import type { ApiServer, TestUser } from './users';
+import { createUser, type ApiServer, type TestUser } from './users';
 
 /** Serves as a key, an envelope or a blob, all of which are opaque to the server. */
 export function createRandomBase64(byteCount = 32) {
@@ -37,6 +37,18 @@ export async function findItem(viewer: TestUser, item: Item) {
 
 export function shareItem(owner: TestUser, item: Item, email: string): Promise<ItemShare> {
   return getBody(owner.post(`/items/${item.id}/shares`, { email }));
+}
+
+export async function createOwnerAndItem(server: ApiServer) {
+  const owner = await createUser(server);
+  return { owner, item: await createItem(owner) };
+}
+
+export async function createSharedItem(server: ApiServer) {
+  const { owner, item } = await createOwnerAndItem(server);
+  const sharee = await createUser(server);
+  const share = await shareItem(owner, item, sharee.email);
+  return { owner, item, sharee, sharePath: `/items/${item.id}/shares/${share.id}` };
 }
 
 export function buildDirectReport({ clock }: ApiServer, overrides: Partial<DirectReport> = {}) {

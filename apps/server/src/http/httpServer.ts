@@ -10,8 +10,8 @@ import { HttpError } from './httpError';
 // Fits the longest percent-encoded serial.
 const MAX_PARAM_LENGTH = 8192;
 
-/** Fastify rejects an empty JSON body, which clients send on routes that take no body. */
-function acceptEmptyJsonBody(app: FastifyInstance): void {
+/** Fastify rejects an empty body with a content type, which clients send when they have no data. */
+function acceptEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
 
   app.addContentTypeParser<string>(
@@ -19,6 +19,10 @@ function acceptEmptyJsonBody(app: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) => {
+    const message = 'Content-Type: Must be application/json.';
+    done(body === '' ? null : new HttpError(415, 'invalid_request', message));
+  });
 }
 
 function setSchemaCompilers(app: FastifyInstance): void {
@@ -49,7 +53,7 @@ export function createHttpServer({ config, logger }: AppContext): FastifyInstanc
     clientErrorHandler: handleConnectionError,
   });
 
-  acceptEmptyJsonBody(app);
+  acceptEmptyBodies(app);
   setSchemaCompilers(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {

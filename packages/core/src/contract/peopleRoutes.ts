@@ -34,7 +34,7 @@ export const peopleRoutes = {
   stopAllSharing: {
     method: 'DELETE',
     path: '/people',
-    summary: 'Stop every location share and cancel outgoing invitations',
+    summary: 'Stop every location share and item share, and cancel outgoing invitations',
     access: ['account'],
     response: emptyResponseSchema,
   },

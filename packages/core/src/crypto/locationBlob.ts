@@ -33,7 +33,7 @@ export async function decryptLocation(
 
   const view = new DataView(plaintext.buffer, plaintext.byteOffset, PLAINTEXT_BYTES);
   const observedAt = new Date(view.getFloat64(OBSERVED_AT_OFFSET));
-  if (Number.isNaN(observedAt.getTime())) {
+  if (Number.isNaN(observedAt.getTime()) || observedAt.getTime() < 0) {
     return null;
   }
 

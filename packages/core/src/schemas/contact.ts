@@ -9,6 +9,11 @@ import { MAX_EMAIL_LENGTH } from '../limits';
 import { emailSchema, removeSeparators } from './text';
 
 function parsePhoneNumber(text: string, regionCode: string | null): PhoneNumber | null {
+  // The parser ignores whatever follows an RFC 3966 parameter such as ";isub=".
+  if (text.includes(';')) {
+    return null;
+  }
+
   const defaultCountry =
     regionCode !== null && isSupportedCountry(regionCode) ? regionCode : undefined;
   const phoneNumber = parsePhoneNumberFromString(removeSeparators(text).replace(/^\(\+/, '+('), {

@@ -92,6 +92,15 @@ export async function removeItemShare(
   }
 }
 
+export async function removeOutgoingItemShares(
+  context: TransactionContext,
+  userId: string,
+): Promise<void> {
+  for (const share of await listOutgoingItemShares(context, userId)) {
+    await removeItemShare(context, userId, { id: share.itemId, shareId: share.id });
+  }
+}
+
 export async function setShareEnvelope(
   context: TransactionContext,
   userId: string,

@@ -4,6 +4,7 @@ import { getTimestamp } from '../../clock';
 import type { AppContext, TransactionContext } from '../../context';
 import { createNotFoundError } from '../../http/httpError';
 import { cancelFamilyInvitations } from '../family/familyInvitationService';
+import { removeOutgoingItemShares } from '../itemShares/itemShareService';
 import { findUser } from '../users/userRepository';
 import { deleteAllShares } from './locationShareRepository';
 import { publishShareChange, stopSharesBetween } from './locationShareService';
@@ -28,5 +29,6 @@ export async function stopSharing(
 export async function stopAllSharing(context: TransactionContext, userId: string): Promise<void> {
   // Accepting a family invitation would start a share.
   await cancelFamilyInvitations(context, userId);
+  await removeOutgoingItemShares(context, userId);
   publishShareChange(context, userId, await deleteAllShares(context.db, userId));
 }

@@ -7,7 +7,7 @@ import { clearBlockedEmail } from '../blocks/blockRepository';
 import { listBlocks } from '../blocks/blockService';
 import { listOwnedDevices, lockOwnedDevices } from '../devices/deviceRepository';
 import { listFamilyUserIds } from '../family/familyRepository';
-import { getFamily } from '../family/familyService';
+import { getFamily, removeFamilyMember } from '../family/familyService';
 import { listGeofences } from '../geofences/geofenceService';
 import { listItems } from '../items/itemService';
 import { listOutgoingItemShares } from '../itemShares/itemShareService';
@@ -50,6 +50,9 @@ export async function deleteAccount(context: TransactionContext, userId: string)
   await publishUserChange(context, userId);
   publishChanges(context, await clearBlockedEmail(db, user.email), ['blocks']);
 
+  if (user.familyId !== null) {
+    await removeFamilyMember(context, userId, userId);
+  }
   await clearLostModeContact(db, familyUserIds, user.email);
   await deleteUserRows(db, user);
 }

@@ -7,8 +7,18 @@ import { listPeople } from '../people/peopleService';
 
 // These are the phone's lists. The response schemas remove the fields that a watch does not show.
 
+// About one metre.
+const COORDINATE_DECIMALS = 5;
+
 function convertLocation(location: TargetLocation | null): WatchDevice['location'] {
-  return location && { ...location, label: location.label ?? undefined };
+  return (
+    location && {
+      lat: Number(location.lat.toFixed(COORDINATE_DECIMALS)),
+      lng: Number(location.lng.toFixed(COORDINATE_DECIMALS)),
+      label: location.label ?? undefined,
+      observedAt: location.observedAt.replace(/\.\d+Z$/, 'Z'),
+    }
+  );
 }
 
 export async function listWatchDevices(
