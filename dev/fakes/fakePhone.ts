@@ -4,7 +4,6 @@ import { SECOND_MS } from '@nearhand/core';
 import type { DeviceInfo } from '../../apps/mobile/src/platform/device';
 import type { ServiceAdapters } from '../../apps/mobile/src/platform/platformAdapters';
 import type { KeyValueStorage } from '../../apps/mobile/src/platform/storage';
-import type { Unsubscribe } from '../../apps/mobile/src/platform/subscription';
 import { createFakeBluetooth } from './fakeBluetooth';
 import {
   createFakeDeviceControl,
@@ -16,12 +15,17 @@ import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { createFakeConnectivity, createFakeNetworkTransport } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { createFakePermissions } from './fakePermissions';
-import { createRecordStore, type FakePhoneRecords } from './fakePhoneRecords';
+import {
+  createRecordStore,
+  type FakePhoneRecords,
+  type FakePhoneRecordStore,
+} from './fakePhoneRecords';
 import {
   applyChanges,
   createFakePhoneStore,
   type FakePhoneChanges,
   type FakePhoneState,
+  type FakePhoneStore,
 } from './fakePhoneState';
 import { createFakeStorage } from './fakeStorage';
 import {
@@ -68,9 +72,9 @@ export interface FakePhoneControls
   setState: (changes: FakePhoneChanges) => void;
   /** Applies `changes` while the app is in the background, as a visit to the Settings app does. */
   changeSystemSettings: (changes: FakePhoneChanges) => void;
-  watchState: (onChange: (state: FakePhoneState) => void) => Unsubscribe;
+  watchState: FakePhoneStore['subscribe'];
   getRecords: () => FakePhoneRecords;
-  watchRecords: (onChange: (records: FakePhoneRecords) => void) => Unsubscribe;
+  watchRecords: FakePhoneRecordStore['subscribe'];
   /** Stops the fixes and the Bluetooth scan, which otherwise outlive the app's services. */
   stopHardware: () => void;
 }

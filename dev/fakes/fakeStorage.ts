@@ -1,5 +1,10 @@
 import type { KeyValueStorage } from '../../apps/mobile/src/platform/storage';
 
+export interface StorageSnapshot {
+  storage: Record<string, string>;
+  secureStorage: Record<string, string>;
+}
+
 export interface FakeStorage extends KeyValueStorage {
   getEntries: () => Record<string, string>;
 }

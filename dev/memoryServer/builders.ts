@@ -17,16 +17,12 @@ import {
 } from '@nearhand/core';
 
 import { DEFAULT_POSITION } from '../fakes/fakePhoneState';
+import { createTimestamp } from '../timestamp';
 
 export const CURRENT_USER_ID = '00000000-0000-4000-8000-000000000001';
 export const CURRENT_DEVICE_ID = '00000000-0000-4000-8000-000000000002';
 const CURRENT_USER_NAME = 'Ada';
 const CURRENT_USER_EMAIL = 'ada@example.com';
-
-/** Returns the ISO 8601 time that is `ageMs` before now. */
-export function createTimestamp(ageMs = 0): string {
-  return new Date(Date.now() - ageMs).toISOString();
-}
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {

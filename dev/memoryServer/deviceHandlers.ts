@@ -1,6 +1,7 @@
 import type { Command } from '@nearhand/core';
 
-import { buildCommand, buildDevice, createTimestamp, CURRENT_DEVICE_ID } from './builders';
+import { createTimestamp } from '../timestamp';
+import { buildCommand, buildDevice, CURRENT_DEVICE_ID } from './builders';
 import {
   deleteById,
   getById,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildItem, buildItemShare, createTimestamp, CURRENT_DEVICE_ID } from './builders';
+import { createTimestamp } from '../timestamp';
+import { buildItem, buildItemShare, CURRENT_DEVICE_ID } from './builders';
 import {
   deleteById,
   getById,

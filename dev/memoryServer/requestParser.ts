@@ -8,7 +8,7 @@ function isRouteName(name: string): name is RouteName {
   return name in routes;
 }
 
-function matchPath(route: Route, path: string): RegExpExecArray | null {
+export function matchPath(route: Route, path: string): RegExpExecArray | null {
   return new RegExp(`^${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(path);
 }
 
