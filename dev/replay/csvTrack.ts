@@ -36,8 +36,10 @@ function readFields(header: string[], row: string[]): TrackPointFields {
 
 /** Skips empty rows, comments and anything above the header. */
 export function parseCsvTrack(text: string): TrackPoint[] {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
   const rows = DELIMITERS.map(
-    (delimiter) => Papa.parse<string[]>(text, { delimiter, transform: (cell) => cell.trim() }).data,
+    (delimiter) =>
+      Papa.parse<string[]>(normalizedText, { delimiter, transform: (cell) => cell.trim() }).data,
   ).find((candidateRows) => candidateRows.some(isHeader));
   const header = rows?.find(isHeader);
   if (rows === undefined || header === undefined) {

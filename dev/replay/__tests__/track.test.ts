@@ -22,7 +22,7 @@ describe('parseTrack', () => {
   it.each([
     ['plain CSV', `${HEADER}\n${FIRST_ROW}`],
     ['a byte order mark', `\uFEFF${HEADER}\n${FIRST_ROW}`],
-    ['CRLF line ends', `${HEADER}\r\n${FIRST_ROW}\r\n`],
+    ['mixed line ends', `Walk\r\n${HEADER}\n${FIRST_ROW}\r\n`],
     ['a title above the header', `Morning walk\n\n${HEADER}\n${FIRST_ROW}`],
     ['empty rows', `${HEADER}\n\n,,\n${FIRST_ROW}\n\n`],
     ['decimal commas', 'time;lat;lng\n2025-07-29T09:00:00Z;50,5;-8,25'],
