@@ -10,3 +10,11 @@
   outline: none;
   scrollbar-width: none;
 }
+
+/*
+ * Without a GPU, Chromium skips the wrong end of a WebGL canvas that the tab bar partly covers.
+ * It skips nothing of a rotated one.
+ */
+.maplibregl-canvas {
+  rotate: 0.001deg;
+}

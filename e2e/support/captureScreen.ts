@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import type { Page, ViewportSize } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
 import { PHONE_MODELS } from '../../dev/preview/phone/phoneModels';
 
@@ -28,8 +28,20 @@ function waitForStableDom(page: Page): Promise<void> {
   );
 }
 
-async function waitForRendering(page: Page): Promise<void> {
-  await waitForStableDom(page);
+/** Chromium drops the change event when a render reads the media query first, hence the retry. */
+async function switchColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  const previousScheme = colorScheme === 'dark' ? 'light' : 'dark';
+
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: previousScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await waitForStableDom(page);
+    expect(await page.locator(`[data-color-scheme=${previousScheme}]`).count()).toBe(0);
+  }).toPass();
+}
+
+async function waitForMaps(page: Page): Promise<void> {
   await page.waitForFunction(() => document.querySelector('[data-map-busy]') === null);
 }
 
@@ -45,8 +57,8 @@ export async function captureScreen(
     await page.setViewportSize(size);
     for (const colorScheme of ['dark', 'light'] as const) {
       const fileName = `${name}-${colorScheme}-${size.width}x${size.height}.png`;
-      await page.emulateMedia({ colorScheme });
-      await waitForRendering(page);
+      await switchColorScheme(page, colorScheme);
+      await waitForMaps(page);
       await page.screenshot({ path: fileURLToPath(new URL(fileName, OUTPUT_DIRECTORY_URL)) });
     }
   }

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
@@ -21,6 +21,7 @@ interface PhoneScreenProps {
 /** Does the job of `SafeAreaProvider`, with the insets of a phone of the window's size. */
 export function PhoneScreen({ isWatch, children }: PhoneScreenProps): ReactElement {
   const { width, height } = useWindowDimensions();
+  const colorScheme = useColorScheme();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const phoneInsets =
     height > PHONE_MODELS.smallPhone.screenSize.height ? PHONE_INSETS : SMALL_PHONE_INSETS;
@@ -28,7 +29,10 @@ export function PhoneScreen({ isWatch, children }: PhoneScreenProps): ReactEleme
   return (
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={isWatch ? WATCH_INSETS : phoneInsets}>
-        {children}
+        {/* Screenshots read the colour scheme that the app has rendered. */}
+        <div data-color-scheme={colorScheme} style={{ display: 'contents' }}>
+          {children}
+        </div>
         {!isWatch && <SystemBars />}
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
