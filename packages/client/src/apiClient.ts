@@ -14,10 +14,7 @@ export type RequestInput<R extends Route> = RouteInput<R> & RequestParts;
 
 export interface ApiClient {
   /** Example: `api.request(routes.renameDevice, { params: { id }, body: { name } })`. */
-  request: <R extends Route>(
-    route: R,
-    input: RequestInput<R>,
-  ) => Promise<RouteResponse<R>>;
+  request: <R extends Route>(route: R, input: RequestInput<R>) => Promise<RouteResponse<R>>;
 }
 
 function buildPath(pathTemplate: string, params: Record<string, string> = {}): string {

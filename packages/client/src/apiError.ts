@@ -31,3 +31,15 @@ export function isServerUnreachable(error: unknown): boolean {
 export function isRetryableError(error: unknown): boolean {
   return isServerUnreachable(error) || hasStatus(error, 408) || hasStatus(error, 429);
 }
+
+/** True when the server accepted the session and will never accept the request. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && !isRetryableError(error) && !hasStatus(error, 401);
+}
+
+/** A rejection handler that rethrows everything except a refusal. */
+export function ignoreRefusal(error: unknown): void {
+  if (!isRefusal(error)) {
+    throw error;
+  }
+}

@@ -2,6 +2,7 @@ import {
   createFailedResult,
   getAgeMs,
   MAX_SOUND_COMMAND_AGE_MS,
+  REQUEST_TIMEOUT_MS,
   routes,
   SECOND_MS,
   type Command,
@@ -10,7 +11,9 @@ import {
 } from '@nearhand/core';
 
 import type { ApiClient } from './apiClient';
+import { ignoreRefusal, isRetryableError } from './apiError';
 import { coalesceCalls } from './coalesceCalls';
+import { hasElapsed } from './hasElapsed';
 
 // While the socket announces commands, polling only keeps the device inside ONLINE_WINDOW_MS.
 const CONNECTED_POLL_INTERVAL_MS = 75 * SECOND_MS;
@@ -30,9 +33,11 @@ export interface CommandPollerOptions {
   resultStore: CommandResultStore;
   isSocketConnected: () => boolean;
   runCommand: (command: Command) => Promise<CommandResult>;
-  /** Receives what `runCommand` throws. The command is acknowledged as failed. */
+  /** Receives what `runCommand` throws, which fails the command, and what `saveResult` throws. */
   onCommandError: (error: unknown) => void;
   onAcknowledged?: (command: Command) => Promise<void>;
+  /** Receives the server's time minus this device's time. */
+  onClockOffset?: (offsetMs: number) => void;
   onPolled?: (response: RouteResponse<typeof routes.fetchCommands>) => Promise<void>;
 }
 
@@ -42,49 +47,78 @@ export interface CommandPoller {
   pollIfDue: () => Promise<void>;
 }
 
-export function createCommandPoller(options: CommandPollerOptions): CommandPoller {
-  const { api, resultStore } = options;
-  let lastPollAtMs = -Infinity;
-  let didLastPollSucceed = false;
-
-  async function executeCommand(command: Command, serverTimeMs: number): Promise<CommandResult> {
-    const ageMs = getAgeMs(command.createdAt, serverTimeMs);
-    if (command.type === 'sound' && ageMs > MAX_SOUND_COMMAND_AGE_MS) {
-      return createFailedResult('expired');
-    }
-
-    try {
-      return await options.runCommand(command);
-    } catch (error) {
-      options.onCommandError(error);
-      return createFailedResult('error');
-    }
+async function executeCommand(
+  options: CommandPollerOptions,
+  command: Command,
+  serverTimeMs: number,
+): Promise<CommandResult> {
+  const ageMs = getAgeMs(command.createdAt, serverTimeMs);
+  if (command.type === 'sound' && ageMs > MAX_SOUND_COMMAND_AGE_MS) {
+    return createFailedResult('expired');
   }
 
-  async function handleCommand(command: Command, serverTimeMs: number): Promise<Command> {
+  try {
+    return await options.runCommand(command);
+  } catch (error) {
+    options.onCommandError(error);
+    return createFailedResult('error');
+  }
+}
+
+async function acknowledgeCommand(
+  { api, onAcknowledged }: CommandPollerOptions,
+  id: string,
+  result: CommandResult,
+): Promise<void> {
+  const command = await api.request(routes.acknowledgeCommand, { params: { id }, body: result });
+  await onAcknowledged?.(command);
+}
+
+/** While the session is valid, a failed acknowledgement never holds back a later lock or erase. */
+async function handleCommands(
+  options: CommandPollerOptions,
+  commands: Command[],
+  serverTimeMs: number,
+): Promise<void> {
+  const { resultStore } = options;
+  const retryableErrors: unknown[] = [];
+
+  for (const command of commands) {
     let result = await resultStore.getResult(command.id);
     if (result === null) {
-      result = await executeCommand(command, serverTimeMs);
-      await resultStore.saveResult(command.id, result);
+      result = await executeCommand(options, command, serverTimeMs);
+      await resultStore.saveResult(command.id, result).catch(options.onCommandError);
     }
 
-    return api.request(routes.acknowledgeCommand, { params: { id: command.id }, body: result });
+    await acknowledgeCommand(options, command.id, result).catch((error: unknown) =>
+      isRetryableError(error) ? retryableErrors.push(error) : ignoreRefusal(error),
+    );
+    if (command.type === 'erase' && result.state === 'done') {
+      break;
+    }
   }
+
+  if (retryableErrors.length > 0) {
+    throw retryableErrors[0];
+  }
+}
+
+export function createCommandPoller(options: CommandPollerOptions): CommandPoller {
+  let lastPollAtMs = -Infinity;
+  let didLastPollSucceed = false;
 
   const pollNow = coalesceCalls(async () => {
     lastPollAtMs = Date.now();
     didLastPollSucceed = false;
 
-    const response = await api.request(routes.fetchCommands, {});
-    for (const command of response.commands) {
-      const acknowledgedCommand = await handleCommand(command, Date.parse(response.serverTime));
-      await options.onAcknowledged?.(acknowledgedCommand);
-      // A completed erase revokes the session, so no further request can succeed.
-      if (acknowledgedCommand.type === 'erase' && acknowledgedCommand.state === 'done') {
-        return;
-      }
+    const response = await options.api.request(routes.fetchCommands, {});
+    const serverTimeMs = Date.parse(response.serverTime);
+    // A response that waited for a suspended process carries an old time.
+    if (!hasElapsed(REQUEST_TIMEOUT_MS, lastPollAtMs)) {
+      options.onClockOffset?.(serverTimeMs - Date.now());
     }
 
+    await handleCommands(options, response.commands, serverTimeMs);
     didLastPollSucceed = true;
     await options.onPolled?.(response);
   });
@@ -94,8 +128,7 @@ export function createCommandPoller(options: CommandPollerOptions): CommandPolle
       didLastPollSucceed && options.isSocketConnected()
         ? CONNECTED_POLL_INTERVAL_MS
         : DISCONNECTED_POLL_INTERVAL_MS;
-    // Math.abs keeps polling alive after the system clock is set back.
-    if (Math.abs(Date.now() - lastPollAtMs) >= intervalMs) {
+    if (hasElapsed(intervalMs, lastPollAtMs)) {
       await pollNow();
     }
   }
