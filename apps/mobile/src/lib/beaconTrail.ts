@@ -10,6 +10,8 @@ const STATIONARY_SAMPLE_INTERVAL_MS = 2 * MINUTE_MS;
 const MAX_TRAIL_LENGTH = 40;
 
 export const TRAIL_WINDOW_MS = DAY_MS;
+/** A stay at one location keeps only its first and its latest fix. */
+export const MAX_FIXES_PER_STAY = 2;
 
 function areSeparate(first: LocationFix, second: LocationFix): boolean {
   return getMinDistanceM(first, second) >= SEPARATE_LOCATION_DISTANCE_M;
@@ -33,8 +35,7 @@ export function extendTrail(trail: LocationFix[], fix: LocationFix): LocationFix
   const recentFixes = trail.filter(
     ({ observedAt }) => getAgeMs(observedAt, nowMs) <= TRAIL_WINDOW_MS,
   );
-  // A stay at one location keeps only its first and its latest fix.
-  const previousFix = recentFixes.at(-2);
+  const previousFix = recentFixes.at(-MAX_FIXES_PER_STAY);
   if (lastFix && previousFix && !areSeparate(previousFix, fix) && !areSeparate(lastFix, fix)) {
     return [...recentFixes.slice(0, -1), fix];
   }

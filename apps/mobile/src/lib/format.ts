@@ -28,7 +28,7 @@ export function formatLocationAge(observedAt: string, nowMs: number): string {
   return isLocationStale(observedAt, nowMs) ? `Last seen ${age}` : age;
 }
 
-/** Returns "12 min" or "3 hr", rounded up. */
+/** Returns "12 min", rounded up, or "3 hr", rounded to the nearest hour. */
 export function formatDuration(durationMs: number): string {
   const minuteCount = Math.max(1, Math.ceil(durationMs / MINUTE_MS));
   return minuteCount < 60 ? `${minuteCount} min` : `${Math.round(durationMs / HOUR_MS)} hr`;

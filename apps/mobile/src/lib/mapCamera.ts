@@ -43,7 +43,11 @@ export function fitCamera(points: Coordinates[], viewport: Viewport, maxZoom: nu
   const yValues = projectedPoints.map(({ y }) => y);
   const [minX, maxX] = [Math.min(...xValues), Math.max(...xValues)];
   const [minY, maxY] = [Math.min(...yValues), Math.max(...yValues)];
-  const scale = Math.min(viewport.width / (maxX - minX), viewport.height / (maxY - minY));
+  // A sheet that covers the map leaves a viewport of no size.
+  const scale = Math.min(
+    Math.max(1, viewport.width) / (maxX - minX),
+    Math.max(1, viewport.height) / (maxY - minY),
+  );
 
   return {
     center: unprojectPoint((minX + maxX) / 2, (minY + maxY) / 2),

@@ -32,5 +32,5 @@ export function isDeviceNearby(
 }
 
 export function isRecentContact(observedAt: string, nowMs: number): boolean {
-  return getAgeMs(observedAt, nowMs) <= ONLINE_WINDOW_MS;
+  return Math.abs(getAgeMs(observedAt, nowMs)) <= ONLINE_WINDOW_MS;
 }

@@ -23,11 +23,14 @@ export function shouldReportFix(
     return true;
   }
 
+  // Negative after the clock is set back.
   const elapsedMs = getAgeMs(lastReportedFix.observedAt, Date.parse(fix.observedAt));
   const accuracyGainM = lastReportedFix.accuracyM - fix.accuracyM;
+  // A change within the fix's own accuracy is noise, which a stationary phone produces all day.
+  const thresholdM = Math.max(policy.minDistanceM, fix.accuracyM);
   return (
-    elapsedMs >= policy.heartbeatMs ||
-    accuracyGainM >= policy.minDistanceM ||
-    getDistanceM(lastReportedFix, fix) >= policy.minDistanceM
+    Math.abs(elapsedMs) >= policy.heartbeatMs ||
+    accuracyGainM >= thresholdM ||
+    getDistanceM(lastReportedFix, fix) >= thresholdM
   );
 }

@@ -1,6 +1,6 @@
 import { startCachePersistence } from './cache/cachePersistence';
 import { createResourceCache } from './cache/resourceCache';
-import { deviceStateSchema } from './device/deviceState';
+import { deviceStateSchema, isDeviceLocked } from './device/deviceState';
 import { createPositionTracker } from './location/positionTracker';
 import { createOutbox } from './outbox/outbox';
 import { outboxStateSchema } from './outbox/outboxState';
@@ -25,8 +25,10 @@ export async function openAccountContext(
   ]);
 
   const scope = createTaskScope(appContext.adapters.crashReporter);
-  const api = createSessionApi(appContext.transport, token, () => scope.trackTask(onRevoked()));
-  const cache = createResourceCache(api);
+  const api = createSessionApi(appContext.transport, token, scope, () =>
+    scope.trackTask(onRevoked()),
+  );
+  const cache = createResourceCache(api, () => isDeviceLocked(deviceState.getState()));
   const outbox = createOutbox({ api, cache, scope, store: outboxStore });
   const position = createPositionTracker(appContext);
 

@@ -47,7 +47,7 @@ async function startServices(
     soundPlayer,
     onEraseAcknowledged: onRevoked,
   });
-  startAccountSync(context, { channel, inbox, itemLocator: itemServices.itemLocator });
+  startAccountSync(context, { channel, inbox, ...itemServices });
   scope.trackTask(syncLostModeNotification(context));
   const syncCapabilities = startCapabilitySync(context);
 

@@ -29,6 +29,7 @@ export interface NotificationInbox {
   store: ReadonlyStore<z.output<typeof inboxStateSchema>>;
   showNotification: (notification: UserNotification) => Promise<void>;
   showLocalAlert: (alert: Pick<UserNotification, 'title' | 'body' | 'link'>) => Promise<void>;
+  clearLocalAlerts: () => Promise<void>;
   /** Shows the notifications that were created while the socket was down. */
   handlePollResponse: (response: PollResponse) => Promise<void>;
 }
@@ -76,6 +77,7 @@ export async function createNotificationInbox(context: AccountContext): Promise<
     store,
     showNotification,
     handlePollResponse,
+    clearLocalAlerts: () => store.saveState({ localAlerts: [] }),
     showLocalAlert: async (alert) => {
       const notification = { ...alert, id: generateId(), createdAt: new Date().toISOString() };
       const localAlerts = [notification, ...store.getState().localAlerts].slice(

@@ -1,4 +1,4 @@
-import { POLL_CHECK_INTERVAL_MS } from '@nearhand/client';
+import { hasElapsed, POLL_CHECK_INTERVAL_MS } from '@nearhand/client';
 import { CancelledError } from '@tanstack/query-core';
 
 import { isExpectedError } from '../lib/errors';
@@ -17,7 +17,20 @@ export interface TaskScope {
   runPeriodicTasks: () => void;
   /** Resolves when no tracked task remains. A background launch must await this. */
   waitForTasks: () => Promise<void>;
+  isDisposed: () => boolean;
   dispose: () => void;
+}
+
+/** Returns a periodic task that runs `task` at most once in `intervalMs`. */
+export function throttleTask(intervalMs: number, task: PeriodicTask): PeriodicTask {
+  let lastRunAtMs = -Infinity;
+
+  return async () => {
+    if (hasElapsed(intervalMs, lastRunAtMs)) {
+      lastRunAtMs = Date.now();
+      await task();
+    }
+  };
 }
 
 export function createTaskScope(crashReporter: CrashReporterAdapter): TaskScope {
@@ -26,6 +39,7 @@ export function createTaskScope(crashReporter: CrashReporterAdapter): TaskScope 
   const periodicTasks = new Set<PeriodicTask>();
   const runningPeriodicTasks = new Set<PeriodicTask>();
   let timer: ReturnType<typeof setInterval> | undefined;
+  let isDisposed = false;
 
   function trackTask(task: Promise<unknown>): void {
     const trackedTask = task
@@ -70,7 +84,9 @@ export function createTaskScope(crashReporter: CrashReporterAdapter): TaskScope 
         await Promise.all(pendingTasks);
       }
     },
+    isDisposed: () => isDisposed,
     dispose: () => {
+      isDisposed = true;
       clearInterval(timer);
       periodicTasks.clear();
       cleanups.splice(0).forEach((cleanup) => cleanup());

@@ -1,4 +1,5 @@
-import { MINUTE_MS, type LocationFix } from '@nearhand/core';
+import { hasElapsed } from '@nearhand/client';
+import { MINUTE_MS } from '@nearhand/core';
 
 import { formatTime } from '../../lib/format';
 import { getMinDistanceM } from '../../lib/nearby';
@@ -33,29 +34,30 @@ export function startSeparationAlerts(
   { contactMonitor, inbox, scanner }: SeparationAlertDependencies,
 ): void {
   const { position, scope } = context;
-  const lastContacts = new Map<string, { contact: Contact; atMs: number }>();
+  const lastContacts = new Map<string, Contact>();
   let scanningSinceMs = Date.now();
   let lastCheckAtMs = Date.now();
 
-  function isSeparated(contactFix: LocationFix, contactAtMs: number): boolean {
+  function isSeparated({ target, fix }: Contact): boolean {
     const { currentFix } = position.store.getState();
     return (
       currentFix !== null &&
-      Date.now() - Math.max(contactAtMs, scanningSinceMs) >= MIN_SEPARATION_MS &&
-      getMinDistanceM(contactFix, currentFix) >= MIN_SEPARATION_M
+      hasElapsed(MIN_SEPARATION_MS, scanningSinceMs) &&
+      contactMonitor.isOutOfContact(target.id, MIN_SEPARATION_MS) &&
+      getMinDistanceM(fix, currentFix) >= MIN_SEPARATION_M
     );
   }
 
   async function checkSeparations(): Promise<void> {
     // Missing contact means nothing while Bluetooth is off or the app is suspended.
-    const wasSuspended = Date.now() - lastCheckAtMs >= MIN_SEPARATION_MS;
+    const wasSuspended = hasElapsed(MIN_SEPARATION_MS, lastCheckAtMs);
     if (wasSuspended || scanner.statusStore.getState().status !== 'on') {
       scanningSinceMs = Date.now();
     }
     lastCheckAtMs = Date.now();
 
-    for (const [targetId, { contact, atMs }] of lastContacts) {
-      if (!isSeparated(contact.fix, atMs)) {
+    for (const [targetId, contact] of lastContacts) {
+      if (!isSeparated(contact)) {
         continue;
       }
 
@@ -72,7 +74,7 @@ export function startSeparationAlerts(
 
   scope.addCleanup(
     contactMonitor.watchContacts((contact) => {
-      lastContacts.set(contact.target.id, { contact, atMs: Date.now() });
+      lastContacts.set(contact.target.id, contact);
     }),
   );
   scope.addPeriodicTask(checkSeparations);

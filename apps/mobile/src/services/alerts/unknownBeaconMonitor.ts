@@ -2,11 +2,17 @@ import {
   getAgeMs,
   HISTORY_RETENTION_MS,
   locationFixSchema,
+  SECOND_MS,
   type LocationFix,
 } from '@nearhand/core';
 import * as z from 'zod';
 
-import { extendTrail, isTravellingWithPhone, TRAIL_WINDOW_MS } from '../../lib/beaconTrail';
+import {
+  extendTrail,
+  isTravellingWithPhone,
+  MAX_FIXES_PER_STAY,
+  TRAIL_WINDOW_MS,
+} from '../../lib/beaconTrail';
 import type { BeaconObservation } from '../bluetooth/beaconObservation';
 import type { BeaconScanner } from '../bluetooth/beaconScanner';
 import { isForeignTag } from '../bluetooth/foreignTag';
@@ -14,7 +20,10 @@ import type { NotificationInbox } from '../notificationInbox';
 import type { AccountContext } from '../serviceContext';
 import type { ReadonlyStore } from '../storage/persistentStore';
 
-const MAX_UNALERTED_BEACONS = 300;
+const MAX_MOVING_BEACONS = 100;
+const MAX_STATIONARY_BEACONS = 300;
+// In a vehicle an older fix is far behind, so a beacon beside the road would seem to move.
+const MAX_FIX_AGE_MS = 10 * SECOND_MS;
 
 const unknownBeaconSchema = z.object({
   beaconId: z.string(),
@@ -25,24 +34,40 @@ const unknownBeaconSchema = z.object({
 export type UnknownBeacon = z.output<typeof unknownBeaconSchema>;
 
 const beaconTrailsSchema = z.object({
-  /** Most recently observed first. */
+  /** Those that moved, then the stationary ones; in each group the most recently observed first. */
   beacons: z.array(unknownBeaconSchema).default([]),
   knownBeaconIds: z.array(z.string()).default([]),
 });
 
 export interface UnknownBeaconMonitor {
   store: ReadonlyStore<z.output<typeof beaconTrailsSchema>>;
+  clearTrails: () => Promise<void>;
   markAsKnown: (beaconId: string) => Promise<void>;
   resetKnownBeacons: () => Promise<void>;
 }
 
-/** A crowd of new beacons never evicts one that has raised an alert. */
-function pruneBeacons(beacons: UnknownBeacon[]): UnknownBeacon[] {
-  return beacons.filter(({ hasAlerted, lastObservedAt }, index) => {
-    const ageMs = getAgeMs(lastObservedAt, Date.now());
-    return hasAlerted
-      ? ageMs <= HISTORY_RETENTION_MS
-      : ageMs <= TRAIL_WINDOW_MS && index < MAX_UNALERTED_BEACONS;
+function isExpired({ hasAlerted, lastObservedAt }: UnknownBeacon, nowMs: number): boolean {
+  return getAgeMs(lastObservedAt, nowMs) > (hasAlerted ? HISTORY_RETENTION_MS : TRAIL_WINDOW_MS);
+}
+
+function hasMoved({ hasAlerted, trail }: UnknownBeacon): boolean {
+  return hasAlerted || trail.length > MAX_FIXES_PER_STAY;
+}
+
+/** Each group has its own limit, so a crowd of stationary beacons never evicts one that follows. */
+function pruneBeacons(beacons: UnknownBeacon[], nowMs: number): UnknownBeacon[] {
+  const currentBeacons = beacons.filter((beacon) => !isExpired(beacon, nowMs));
+  return [
+    ...currentBeacons.filter(hasMoved).slice(0, MAX_MOVING_BEACONS),
+    ...currentBeacons.filter((beacon) => !hasMoved(beacon)).slice(0, MAX_STATIONARY_BEACONS),
+  ];
+}
+
+function showUnknownBeaconAlert(inbox: NotificationInbox, beaconId: string): Promise<void> {
+  return inbox.showLocalAlert({
+    title: 'Unknown tag travelling with you',
+    body: 'Its owner may be able to see where you are. Tap to see what you can do.',
+    link: { type: 'unknownBeacon', id: beaconId },
   });
 }
 
@@ -66,14 +91,14 @@ export async function startUnknownBeaconMonitor(
     const hasAlerted = hadAlerted || isTravellingWithPhone(trail);
     const updatedBeacon = { beaconId, trail, hasAlerted, lastObservedAt: fix.observedAt };
     const otherBeacons = beacons.filter((candidate) => candidate !== beacon);
-    scope.trackTask(store.saveState({ beacons: pruneBeacons([updatedBeacon, ...otherBeacons]) }));
+    const prunedBeacons = pruneBeacons(
+      [updatedBeacon, ...otherBeacons],
+      Date.parse(fix.observedAt),
+    );
+    scope.trackTask(store.saveState({ beacons: prunedBeacons }));
 
     if (hasAlerted && !hadAlerted) {
-      await inbox.showLocalAlert({
-        title: 'Unknown tag travelling with you',
-        body: 'Its owner may be able to see where you are. Tap to see what you can do.',
-        link: { type: 'unknownBeacon', id: beaconId },
-      });
+      await showUnknownBeaconAlert(inbox, beaconId);
     }
   }
 
@@ -83,7 +108,7 @@ export async function startUnknownBeaconMonitor(
       isForeignTag(observation, cache) &&
       !store.getState().knownBeaconIds.includes(observation.beaconId);
     const fix = isMonitored ? await position.getRecentFix() : null;
-    if (fix) {
+    if (fix && position.getFixAgeMs(fix) <= MAX_FIX_AGE_MS) {
       await recordFix(observation.beaconId, fix);
     }
   }
@@ -94,6 +119,7 @@ export async function startUnknownBeaconMonitor(
 
   return {
     store,
+    clearTrails: () => store.saveState({ beacons: [] }),
     resetKnownBeacons: () => store.saveState({ knownBeaconIds: [] }),
     markAsKnown: (beaconId) => {
       const { beacons, knownBeaconIds } = store.getState();

@@ -1,4 +1,5 @@
-import { getAgeMs, SECOND_MS } from '@nearhand/core';
+import { hasElapsed } from '@nearhand/client';
+import { SECOND_MS } from '@nearhand/core';
 
 import { createEmitter } from '../../lib/emitter';
 import { isRecentContact } from '../../lib/nearby';
@@ -41,7 +42,7 @@ export function startBeaconScanner(context: AccountContext): BeaconScanner {
     observations.emit(observation);
 
     const sample = latestSamples.get(observation.beaconId);
-    if (!sample || getAgeMs(sample.observedAt, Date.now()) >= SAMPLE_INTERVAL_MS) {
+    if (!sample || hasElapsed(SAMPLE_INTERVAL_MS, Date.parse(sample.observedAt))) {
       latestSamples.set(observation.beaconId, observation);
       samples.emit(observation);
     }

@@ -1,3 +1,4 @@
+import { hasElapsed } from '@nearhand/client';
 import { getBeaconId, type Device, type Item, type LocationFix } from '@nearhand/core';
 
 import { createEmitter } from '../../lib/emitter';
@@ -15,7 +16,10 @@ export interface Contact {
 }
 
 export interface ContactMonitor {
+  /** Fires only while the phone knows its position. */
   watchContacts: (listener: (contact: Contact) => void) => Unsubscribe;
+  /** Contact without a position counts too, as in a tunnel. */
+  isOutOfContact: (targetId: string, durationMs: number) => boolean;
 }
 
 export function startContactMonitor(
@@ -24,6 +28,7 @@ export function startContactMonitor(
 ): ContactMonitor {
   const { adapters, cache, position, scope, userId } = context;
   const contacts = createEmitter<Contact>();
+  const contactTimesMs = new Map<string, number>();
 
   function listEarbuds(): Device[] {
     const devices = cache.getResource('devices') ?? [];
@@ -44,8 +49,13 @@ export function startContactMonitor(
 
   async function recordContact(beaconId: string): Promise<void> {
     const target = findTarget(beaconId);
-    const fix = target && (await position.getRecentFix());
-    if (target && fix) {
+    if (target === null) {
+      return;
+    }
+
+    contactTimesMs.set(target.id, Date.now());
+    const fix = await position.getRecentFix();
+    if (fix) {
       contacts.emit({ target, fix });
     }
   }
@@ -64,5 +74,9 @@ export function startContactMonitor(
   );
   scope.addPeriodicTask(recordConnectedEarbuds);
 
-  return { watchContacts: contacts.subscribe };
+  return {
+    watchContacts: contacts.subscribe,
+    isOutOfContact: (targetId, durationMs) =>
+      hasElapsed(durationMs, contactTimesMs.get(targetId) ?? -Infinity),
+  };
 }

@@ -1,7 +1,6 @@
-import type { Item, LocationFix } from '@nearhand/core';
+import { ONLINE_WINDOW_MS, type Item, type LocationFix } from '@nearhand/core';
 
 import { generateId } from '../../lib/generateId';
-import { isRecentContact } from '../../lib/nearby';
 import { REPORT_POLICIES, shouldReportFix } from '../../lib/reportPolicy';
 import type { ItemLocator } from '../items/itemLocator';
 import { loadCrypto } from '../keys/loadCrypto';
@@ -60,7 +59,7 @@ export function startContactReporter(
   /** Reports the last contact, so that the pin stays exactly where contact was lost. */
   async function reportEndedContacts(): Promise<void> {
     for (const [targetId, { latestContact, reportedFix }] of records) {
-      if (!isRecentContact(latestContact.fix.observedAt, Date.now())) {
+      if (contactMonitor.isOutOfContact(targetId, ONLINE_WINDOW_MS)) {
         records.delete(targetId);
         if (latestContact.fix !== reportedFix) {
           await reportContact(latestContact);

@@ -10,10 +10,18 @@ import { isForeignTag } from './foreignTag';
 
 const REPORT_INTERVAL_MS = 5 * MINUTE_MS;
 const UNREGISTERED_BEACON_INTERVAL_MS = 30 * MINUTE_MS;
+// Bounds the requests and the storage that a transmitter of ever new ids can cause.
+const MAX_POSTPONED_BEACONS = 300;
 
 const crowdReportsSchema = z.object({
   nextReportAtMsByBeaconId: z.record(z.string(), z.number()).default({}),
 });
+
+/** A time further ahead than the longest interval dates from before the clock was set back. */
+function isPostponed(nextReportAtMs: number): boolean {
+  const remainingMs = nextReportAtMs - Date.now();
+  return remainingMs > 0 && remainingMs <= UNREGISTERED_BEACON_INTERVAL_MS;
+}
 
 /** Uploads this phone's position for other people's tags, encrypted and without a token. */
 export async function startCrowdReporter(
@@ -24,12 +32,15 @@ export async function startCrowdReporter(
   const store = await storage.openStore('crowdReports', crowdReportsSchema);
   const anonymousApi = createApiClient(transport);
 
-  function postponeBeacon(beaconId: string, delayMs: number): void {
-    const activeEntries = Object.entries(store.getState().nextReportAtMsByBeaconId).filter(
-      ([, nextReportAtMs]) => nextReportAtMs > Date.now(),
+  function listPostponedEntries(): [string, number][] {
+    return Object.entries(store.getState().nextReportAtMsByBeaconId).filter(([, nextReportAtMs]) =>
+      isPostponed(nextReportAtMs),
     );
+  }
+
+  function postponeBeacon(beaconId: string, delayMs: number): void {
     const nextReportAtMsByBeaconId = {
-      ...Object.fromEntries(activeEntries),
+      ...Object.fromEntries(listPostponedEntries()),
       [beaconId]: Date.now() + delayMs,
     };
     scope.trackTask(store.saveState({ nextReportAtMsByBeaconId }));
@@ -40,7 +51,8 @@ export async function startCrowdReporter(
       preferences.getState().isCrowdReportingEnabled &&
       connection.store.getState().status !== 'offline' &&
       isForeignTag(observation, cache) &&
-      Date.now() >= (store.getState().nextReportAtMsByBeaconId[observation.beaconId] ?? 0)
+      !isPostponed(store.getState().nextReportAtMsByBeaconId[observation.beaconId] ?? 0) &&
+      listPostponedEntries().length < MAX_POSTPONED_BEACONS
     );
   }
 

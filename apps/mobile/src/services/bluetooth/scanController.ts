@@ -1,4 +1,4 @@
-import { coalesceCalls } from '@nearhand/client';
+import { coalesceCalls, hasElapsed } from '@nearhand/client';
 import { SECOND_MS } from '@nearhand/core';
 
 import type { Advertisement, ScanMode } from '../../platform/bluetooth';
@@ -22,14 +22,14 @@ export function startScanController(
 ): ScanController {
   let activeMode: ScanMode | null = null;
   let requestCount = 0;
-  let holdUntilMs = 0;
-  let isDisposed = false;
+  let releasedAtMs = -Infinity;
 
   function getRequiredMode(): ScanMode | null {
-    if (isDisposed || statusStore.getState().status !== 'on') {
+    if (scope.isDisposed() || statusStore.getState().status !== 'on') {
       return null;
     }
-    const isLowLatencyRequested = requestCount > 0 || Date.now() < holdUntilMs;
+    const isLowLatencyRequested =
+      requestCount > 0 || !hasElapsed(LOW_LATENCY_HOLD_MS, releasedAtMs);
     return isLowLatencyRequested && adapters.appState.isInForeground() ? 'lowLatency' : 'lowPower';
   }
 
@@ -53,10 +53,7 @@ export function startScanController(
   scope.addPeriodicTask(applyRequiredMode);
   scope.addCleanup(statusStore.subscribe(syncScan));
   scope.addCleanup(adapters.appState.watchForegroundState(syncScan));
-  scope.addCleanup(() => {
-    isDisposed = true;
-    syncScan();
-  });
+  scope.addCleanup(syncScan);
 
   return {
     requestLowLatency: () => {
@@ -64,7 +61,7 @@ export function startScanController(
       syncScan();
       return () => {
         requestCount -= 1;
-        holdUntilMs = Date.now() + LOW_LATENCY_HOLD_MS;
+        releasedAtMs = Date.now();
       };
     },
   };

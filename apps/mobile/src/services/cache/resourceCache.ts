@@ -2,6 +2,7 @@ import { coalesceCalls, type ApiClient } from '@nearhand/client';
 import type { ResourceName } from '@nearhand/core';
 import { QueryClient } from '@tanstack/query-core';
 
+import { DisplayableError } from '../../lib/errors';
 import type { Unsubscribe } from '../../platform/subscription';
 import { queryKeys } from './queryKeys';
 import { RESOURCE_LOADERS, type Resources } from './resources';
@@ -42,16 +43,27 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function createResourceCache(api: ApiClient): ResourceCache {
+async function waitForFetch(queryClient: QueryClient, queryKey: string[]): Promise<void> {
+  await Promise.allSettled([queryClient.getQueryCache().find({ queryKey })?.promise]);
+}
+
+/** While `isLocked` returns true, no resource is loaded. */
+export function createResourceCache(
+  api: ApiClient,
+  isLocked: () => boolean = () => false,
+): ResourceCache {
   const queryClient = createQueryClient();
   const refreshers = new Map<ResourceName, () => Promise<void>>();
 
-  function getQueryOptions<Name extends ResourceName>(name: Name): ResourceQueryOptions<Name> {
-    return { queryKey: queryKeys.getResourceKey(name), queryFn: () => RESOURCE_LOADERS[name](api) };
+  async function loadResource<Name extends ResourceName>(name: Name): Promise<Resources[Name]> {
+    if (isLocked()) {
+      throw new DisplayableError('This device is in lost mode.');
+    }
+    return RESOURCE_LOADERS[name](api);
   }
 
-  async function waitForFetch(queryKey: string[]): Promise<void> {
-    await Promise.allSettled([queryClient.getQueryCache().find({ queryKey })?.promise]);
+  function getQueryOptions<Name extends ResourceName>(name: Name): ResourceQueryOptions<Name> {
+    return { queryKey: queryKeys.getResourceKey(name), queryFn: () => loadResource(name) };
   }
 
   function updateQuery<Data>(queryKey: string[], updater: (data: Data) => Data): void {
@@ -61,13 +73,13 @@ export function createResourceCache(api: ApiClient): ResourceCache {
 
     applyUpdate();
     if (queryClient.isFetching({ queryKey }) > 0) {
-      void waitForFetch(queryKey).then(applyUpdate);
+      void waitForFetch(queryClient, queryKey).then(applyUpdate);
     }
   }
 
   async function fetchResource(name: ResourceName): Promise<void> {
     // A request that is already in flight may predate the change that caused this refresh.
-    await waitForFetch(queryKeys.getResourceKey(name));
+    await waitForFetch(queryClient, queryKeys.getResourceKey(name));
     await queryClient.query(getQueryOptions(name));
   }
 

@@ -1,8 +1,11 @@
 import { coalesceCalls } from '@nearhand/client';
-import { routes } from '@nearhand/core';
+import { MINUTE_MS, routes } from '@nearhand/core';
 import { shallow as areShallowEqual } from 'zustand/vanilla/shallow';
 
 import type { AccountContext } from '../serviceContext';
+import { throttleTask } from '../taskScope';
+
+const CHECK_INTERVAL_MS = MINUTE_MS;
 
 /** Returns a function that declares this device's capabilities if the server's copy differs. */
 export function startCapabilitySync(context: AccountContext): () => Promise<void> {
@@ -14,12 +17,17 @@ export function startCapabilitySync(context: AccountContext): () => Promise<void
 
     if (device && !areShallowEqual(device.capabilities, capabilities)) {
       await api.request(routes.updateCapabilities, { body: capabilities });
-      await cache.refreshResources(['devices']);
+      cache.updateResource('devices', (devices) =>
+        devices.map((entry) => (entry.id === deviceId ? { ...entry, capabilities } : entry)),
+      );
     }
   });
 
   // Device admin can be withdrawn in system settings, which sends the app no event.
-  scope.addPeriodicTask(syncCapabilities);
+  scope.addPeriodicTask(throttleTask(CHECK_INTERVAL_MS, syncCapabilities));
+  scope.addCleanup(
+    adapters.appState.watchForegroundState(() => scope.trackTask(syncCapabilities())),
+  );
 
   return syncCapabilities;
 }

@@ -39,9 +39,12 @@ function createResultStore(store: CommandResults): CommandResultStore {
 }
 
 /** Keeps only what the acknowledgement needs. The end of the session removes that. */
-async function runEraseCommand({ deviceState, storage }: AccountContext): Promise<CommandResult> {
+async function runEraseCommand(context: AccountContext): Promise<CommandResult> {
+  const { adapters, deviceState, storage } = context;
+
   await storage.removeAll(['credentials', 'deviceState', 'commandResults']);
-  await deviceState.saveState({ isErased: true });
+  // The data is gone, so the erase is done even when the flag cannot be stored.
+  await deviceState.saveState({ isErased: true }).catch(adapters.crashReporter.reportError);
   return { state: 'done' };
 }
 
@@ -50,7 +53,7 @@ export function startCommandReceiver(
   context: AccountContext,
   options: CommandReceiverOptions,
 ): void {
-  const { adapters, api, connection, scope } = context;
+  const { adapters, api, connection, position, scope } = context;
   const { channel } = options;
 
   function runCommand(command: Command): Promise<CommandResult> {
@@ -70,6 +73,7 @@ export function startCommandReceiver(
     resultStore: createResultStore(options.commandResults),
     isSocketConnected: channel.isConnected,
     onCommandError: adapters.crashReporter.reportError,
+    onClockOffset: position.setClockOffset,
     onPolled: options.inbox.handlePollResponse,
     onAcknowledged: async (command) => {
       if (command.type === 'erase' && command.state === 'done') {

@@ -24,11 +24,23 @@ export async function syncLostModeNotification({
   });
 }
 
+async function replaceNotifications(context: AccountContext): Promise<void> {
+  // Earlier notifications can name people and places.
+  await context.adapters.notifications.dismissAllNotifications();
+  await syncLostModeNotification(context);
+}
+
+async function lockScreenIfCapable({ adapters }: AccountContext): Promise<void> {
+  if ((await adapters.deviceControl.getCapabilities()).lock === 'screen') {
+    await adapters.deviceControl.lockScreen();
+  }
+}
+
 export async function runLostModeCommand(
   context: AccountContext,
   command: Command,
 ): Promise<CommandResult> {
-  const { adapters, deviceState } = context;
+  const { deviceState } = context;
   const lostModeChangedAtMs = Date.parse(command.createdAt);
   if (command.lostMode === null) {
     return createFailedResult('unsupported');
@@ -38,19 +50,14 @@ export async function runLostModeCommand(
   }
 
   const { enabled, message, contact } = command.lostMode;
-  await deviceState.saveState({
-    lostMode: enabled ? { message, contact } : null,
-    lostModeChangedAtMs,
-  });
+  const lostMode = enabled ? { message, contact } : null;
+  const write = deviceState.saveState({ lostMode, lostModeChangedAtMs });
 
-  if (enabled) {
-    // Earlier notifications can name people and places.
-    await adapters.notifications.dismissAllNotifications();
-  }
-  await syncLostModeNotification(context);
-
-  if (enabled && (await adapters.deviceControl.getCapabilities()).lock === 'screen') {
-    await adapters.deviceControl.lockScreen();
-  }
+  // The steps run side by side, so a failed write or notification does not prevent the lock.
+  await Promise.all(
+    enabled
+      ? [write, replaceNotifications(context), lockScreenIfCapable(context)]
+      : [write, syncLostModeNotification(context)],
+  );
   return { state: 'done' };
 }

@@ -1,3 +1,4 @@
+import { hasElapsed } from '@nearhand/client';
 import { createFailedResult, MINUTE_MS, type CommandResult } from '@nearhand/core';
 import { createStore } from 'zustand/vanilla';
 
@@ -46,7 +47,7 @@ export function createSoundPlayer({ adapters, scope }: AccountContext): SoundPla
 
   scope.addCleanup(() => scope.trackTask(stopSound()));
   scope.addPeriodicTask(async () => {
-    if (Date.now() - startedAtMs >= MAX_SOUND_DURATION_MS) {
+    if (hasElapsed(MAX_SOUND_DURATION_MS, startedAtMs)) {
       await stopSound();
     }
   });

@@ -1,12 +1,5 @@
-import { coalesceCalls, type ApiClient } from '@nearhand/client';
-import {
-  isNewerObservation,
-  routes,
-  type Item,
-  type LocationFix,
-  type TargetLocation,
-} from '@nearhand/core';
-import type { KeyPair } from '@nearhand/core/crypto';
+import { coalesceCalls } from '@nearhand/client';
+import { isNewerObservation, type Item, type LocationFix } from '@nearhand/core';
 import * as z from 'zod';
 
 import { isDeviceLocked } from '../device/deviceState';
@@ -16,12 +9,11 @@ import {
   hasUnsearchedGap,
   listCandidateReports,
   locationSearchSchema,
+  searchOlderPages,
   searchReports,
   type LocationSearch,
 } from './locationSearch';
 
-// Bounds the work that a flood of invalid network reports can cause.
-const MAX_SEARCHED_PAGES = 3;
 const EMPTY_SEARCH: LocationSearch = { location: null, checkedReportIds: [] };
 
 const itemLocationsSchema = z.object({
@@ -35,29 +27,6 @@ export interface ItemLocator {
   decryptNewReports: () => Promise<void>;
   saveDirectLocation: (item: Item, fix: LocationFix) => Promise<void>;
   clearLocations: () => Promise<void>;
-}
-
-async function searchOlderPages(
-  api: ApiClient,
-  item: Item,
-  itemKey: KeyPair,
-  initialSearch: LocationSearch,
-): Promise<TargetLocation | null> {
-  let search = initialSearch;
-  let cursor: string | undefined;
-
-  for (let pageIndex = 0; pageIndex < MAX_SEARCHED_PAGES; pageIndex += 1) {
-    const page = await api.request(routes.listItemReports, {
-      params: { id: item.id },
-      query: { cursor },
-    });
-    search = await searchReports(search, page.reports, itemKey);
-    if (page.nextCursor === null || !hasUnsearchedGap(search, page.reports)) {
-      break;
-    }
-    cursor = page.nextCursor;
-  }
-  return search.location;
 }
 
 export async function createItemLocator(context: KeyContext): Promise<ItemLocator> {
@@ -84,25 +53,26 @@ export async function createItemLocator(context: KeyContext): Promise<ItemLocato
     await store.saveState({ searchByItemId: Object.fromEntries(entries) });
   }
 
+  function hasNewReports(item: Item): boolean {
+    return listCandidateReports(getSearch(item), item.reports).length > 0;
+  }
+
   async function locateItem(item: Item): Promise<void> {
-    const hasCandidates = listCandidateReports(getSearch(item), item.reports).length > 0;
-    const itemKey = hasCandidates ? await keyStore.getItemKey(item) : null;
+    const itemKey = await keyStore.getItemKey(item);
     if (itemKey === null) {
       return;
     }
 
     const search = await searchReports(getSearch(item), item.reports, itemKey);
+    // Only the owner may list older reports.
     if (item.ownerId !== userId || !hasUnsearchedGap(search, item.reports)) {
-      await saveSearch(item, search);
+      await saveSearch(item, { ...search, checkedReportIds: item.reports.map(({ id }) => id) });
       return;
     }
 
     // The reports stay unchecked until paging succeeds, so a failed request is repeated.
     await saveSearch(item, { ...getSearch(item), location: search.location });
-    await saveSearch(item, {
-      ...search,
-      location: await searchOlderPages(api, item, itemKey, search),
-    });
+    await saveSearch(item, await searchOlderPages(api, item.id, itemKey, search));
   }
 
   return {
@@ -111,7 +81,7 @@ export async function createItemLocator(context: KeyContext): Promise<ItemLocato
     saveDirectLocation: (item, fix) =>
       saveSearch(item, { ...getSearch(item), location: { ...fix, source: 'self', label: null } }),
     decryptNewReports: coalesceCalls(async () => {
-      for (const item of cache.getResource('items') ?? []) {
+      for (const item of cache.getResource('items')?.filter(hasNewReports) ?? []) {
         // A failure for one item does not keep the next from being located.
         const task = locateItem(item);
         scope.trackTask(task);

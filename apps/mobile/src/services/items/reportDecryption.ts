@@ -21,6 +21,13 @@ export async function decryptReport(
   await yieldToEventLoop();
 
   // The outer time is the reference, so a blob dated far past it never becomes valid later.
-  const fix = await decryptLocation(report.encryptedBlob, itemKey, getLatestPossibleTimeMs(report));
-  return fix && { ...fix, source: report.source, label: null };
+  const latestTimeMs = getLatestPossibleTimeMs(report);
+  const fix = await decryptLocation(report.encryptedBlob, itemKey, latestTimeMs);
+  if (fix === null) {
+    return null;
+  }
+
+  // A smaller lead is clamped, or the report would outrank the ones that follow it.
+  const observedAt = new Date(Math.min(Date.parse(fix.observedAt), latestTimeMs)).toISOString();
+  return { ...fix, observedAt, source: report.source, label: null };
 }

@@ -10,14 +10,36 @@ export interface KeyContext extends AccountContext {
   keyStore: KeyStore;
 }
 
-/** Stores the secret before the server learns of it, so a lost reply never loses the key. */
-async function generateAccountSecret(keyStore: KeyStore): Promise<AccountSecret> {
+/** Stored before the server learns of it and reused by each attempt, so a lost reply loses no key. */
+async function preparePendingSecret({ store }: KeyStore): Promise<AccountSecret> {
   const { deriveAccountKey, generateRecoveryKey } = await loadCrypto();
   const recoveryKey = generateRecoveryKey();
-  const secret = { recoveryKey, accountKey: await deriveAccountKey(recoveryKey) };
+  const newSecret = { recoveryKey, accountKey: await deriveAccountKey(recoveryKey) };
 
-  await keyStore.store.saveState({ secret, isRecoveryKeySaved: false });
-  return secret;
+  const pendingSecret = store.getState().pendingSecret ?? newSecret;
+  await store.saveState({ pendingSecret });
+  return pendingSecret;
+}
+
+/** Records that the server holds `publicKey`, and adopts the pending secret if it is that key's. */
+export async function applyServerKey(
+  { cache, keyStore: { store } }: KeyContext,
+  publicKey: string | null,
+): Promise<void> {
+  const { pendingSecret } = store.getState();
+  const write =
+    pendingSecret?.accountKey.publicKey === publicKey
+      ? store.saveState({
+          secret: pendingSecret,
+          pendingSecret: undefined,
+          isRecoveryKeySaved: false,
+        })
+      : null;
+
+  if (cache.getResource('accountKey')?.publicKey !== publicKey) {
+    cache.updateResource('accountKey', () => ({ publicKey }));
+  }
+  await write;
 }
 
 export async function generateItemKeyFields(
@@ -31,25 +53,22 @@ export async function generateItemKeyFields(
   };
 }
 
-export async function createAccountKey({ api, cache, keyStore }: KeyContext): Promise<void> {
-  const { publicKey } = (await generateAccountSecret(keyStore)).accountKey;
+export async function createAccountKey(context: KeyContext): Promise<void> {
+  const { publicKey } = (await preparePendingSecret(context.keyStore)).accountKey;
 
-  await api.request(routes.createAccountKey, { body: { publicKey } });
-  cache.updateResource('accountKey', () => ({ publicKey }));
+  await context.api.request(routes.createAccountKey, { body: { publicKey } });
+  await applyServerKey(context, publicKey);
 }
 
 /** Replaces the account key and every owned item's key. Earlier item locations become unreadable. */
-export async function resetAccountKey(
-  { api, cache, keyStore }: KeyContext,
-  ownedItemIds: string[],
-): Promise<void> {
-  const { publicKey } = (await generateAccountSecret(keyStore)).accountKey;
+export async function resetAccountKey(context: KeyContext, ownedItemIds: string[]): Promise<void> {
+  const { publicKey } = (await preparePendingSecret(context.keyStore)).accountKey;
   const items = await Promise.all(
     ownedItemIds.map(async (id) => ({ id, ...(await generateItemKeyFields(publicKey)) })),
   );
 
-  await api.request(routes.resetAccountKey, { body: { publicKey, items } });
-  cache.updateResource('accountKey', () => ({ publicKey }));
+  await context.api.request(routes.resetAccountKey, { body: { publicKey, items } });
+  await applyServerKey(context, publicKey);
 }
 
 /** `recoveryKey` must be the output of `recoveryKeySchema`. */

@@ -1,3 +1,4 @@
+import { hasElapsed } from '@nearhand/client';
 import type { LocationFix } from '@nearhand/core';
 
 import { REPORT_POLICIES, shouldReportFix } from '../../lib/reportPolicy';
@@ -6,6 +7,7 @@ import type { AccountContext } from '../serviceContext';
 import { createLocationReport } from './locationReport';
 
 const LOW_BATTERY_PERCENT = 10;
+const BATTERY_ONLY_INTERVAL_MS = 2 * REPORT_POLICIES.normal.heartbeatMs;
 
 export interface LocationReporter {
   /** Takes a fix and reports it, whatever the report policy says. */
@@ -24,7 +26,7 @@ export function startLocationReporter(context: AccountContext): LocationReporter
 
   async function enqueueFixes(fixes: LocationFix[]): Promise<void> {
     const reports = fixes.map((fix) => createLocationReport(fix, cache));
-    const battery = await adapters.battery.getLevelPercent();
+    const battery = await adapters.battery.getLevelPercent().catch(() => null);
     lastUpload = { battery, atMs: Date.now() };
     await outbox.enqueueReports(reports, battery);
   }
@@ -63,7 +65,7 @@ export function startLocationReporter(context: AccountContext): LocationReporter
     }
 
     // A phone that gets no fixes, as without the location permission, still reports its battery.
-    const isUploadOverdue = Date.now() - lastUpload.atMs > 2 * REPORT_POLICIES.normal.heartbeatMs;
+    const isUploadOverdue = hasElapsed(BATTERY_ONLY_INTERVAL_MS, lastUpload.atMs);
     if (isUploadOverdue && battery !== lastUpload.battery) {
       await enqueueFixes([]);
     }

@@ -1,5 +1,5 @@
 import { createApiClient } from '@nearhand/client';
-import { routes, SATELLITE_INTERVAL_MS } from '@nearhand/core';
+import { MAX_CLOCK_SKEW_MS, routes, SATELLITE_INTERVAL_MS } from '@nearhand/core';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
@@ -59,23 +59,22 @@ async function sendLocation(
   }
 }
 
+/** Ignores a time in the future, which a clock that was set back leaves behind. */
+function getLastSentAtMs({ cache }: AccountContext, storedTimeMs: number): number {
+  const serverTimestamp = cache.getResource('user')?.lastSatelliteReportAt;
+  const timesMs = [storedTimeMs, serverTimestamp ? Date.parse(serverTimestamp) : 0];
+  return Math.max(0, ...timesMs.filter((timeMs) => timeMs <= Date.now() + MAX_CLOCK_SKEW_MS));
+}
+
 export async function createSatelliteSender(
   context: AccountContext,
   satellite: SatelliteAdapter,
   token: string,
 ): Promise<SatelliteSender> {
-  const { cache, scope, storage } = context;
+  const { scope, storage } = context;
   const history = await storage.openStore('satellite', satelliteHistorySchema);
   const store = createStore<SatelliteSendState>(() => ({ status: 'idle', failureMessage: null }));
   let stopWatchingLink: Unsubscribe | null = null;
-
-  function getLastSentAtMs(): number {
-    const serverTimestamp = cache.getResource('user')?.lastSatelliteReportAt;
-    return Math.max(
-      history.getState().lastSentAtMs,
-      serverTimestamp ? Date.parse(serverTimestamp) : 0,
-    );
-  }
 
   function finishSend(
     status: SatelliteSendState['status'],
@@ -102,7 +101,8 @@ export async function createSatelliteSender(
   }
 
   function queueSend(): void {
-    if (Date.now() - getLastSentAtMs() < SATELLITE_INTERVAL_MS) {
+    const lastSentAtMs = getLastSentAtMs(context, history.getState().lastSentAtMs);
+    if (Date.now() - lastSentAtMs < SATELLITE_INTERVAL_MS) {
       finishSend('failed', RATE_LIMIT_MESSAGE);
     } else if (stopWatchingLink === null) {
       store.setState({ status: 'queued', failureMessage: null });
@@ -119,7 +119,7 @@ export async function createSatelliteSender(
   return {
     store,
     watchLink: satellite.watchLink,
-    getLastSentAtMs,
+    getLastSentAtMs: () => getLastSentAtMs(context, history.getState().lastSentAtMs),
     queueSend,
     cancelSend: () => finishSend('idle'),
     clearResult: () => {

@@ -1,4 +1,4 @@
-import { ApiError, coalesceCalls } from '@nearhand/client';
+import { ApiError, coalesceCalls, hasElapsed } from '@nearhand/client';
 import { SECOND_MS, type LocationReport } from '@nearhand/core';
 
 import { createEmitter } from '../../lib/emitter';
@@ -18,7 +18,9 @@ export interface Outbox {
   /** Resolves when `request` is stored, not when it is sent. */
   enqueueRequest: (request: OutboxRequest) => Promise<void>;
   enqueueReports: (reports: LocationReport[], battery: number | null) => Promise<void>;
-  /** Sends without waiting for the end of the backoff. */
+  /** Ends the backoff. Resolves when the outbox is empty or a request has failed. */
+  flushNow: () => Promise<void>;
+  /** Starts `flushNow` without waiting for it. */
   retryNow: () => void;
   /** Fires with the error when the server refuses a request that the user made. */
   watchRefusals: (listener: (error: unknown) => void) => Unsubscribe;
@@ -33,18 +35,28 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
   const { scope, store } = dependencies;
   const refusals = createEmitter<unknown>();
   let failureCount = 0;
-  let retryAtMs = 0;
+  let failedAtMs = 0;
+  let backoffMs = 0;
 
   const flushQueue = coalesceCalls(async () => {
     try {
-      while (Date.now() >= retryAtMs && (await sendNextEntry(dependencies, refusals.emit))) {
+      while (
+        hasElapsed(backoffMs, failedAtMs) &&
+        (await sendNextEntry(dependencies, refusals.emit))
+      ) {
         failureCount = 0;
       }
     } catch (error) {
       failureCount += 1;
-      retryAtMs = Date.now() + getBackoffMs(error, failureCount);
+      failedAtMs = Date.now();
+      backoffMs = getBackoffMs(error, failureCount);
     }
   });
+
+  function flushNow(): Promise<void> {
+    backoffMs = 0;
+    return flushQueue();
+  }
 
   /** Sending starts beside the write, so a slow or full disk does not delay it. */
   function saveAndFlush(changes: Partial<OutboxState>): Promise<void> {
@@ -60,7 +72,7 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
     watchRefusals: refusals.subscribe,
     enqueueRequest: (request) => {
       if (isUserRequest(request)) {
-        retryAtMs = 0;
+        backoffMs = 0;
       }
       const requests = store
         .getState()
@@ -72,9 +84,7 @@ export function createOutbox(dependencies: OutboxDependencies): Outbox {
         reports: [...store.getState().reports, ...reports].slice(-MAX_QUEUED_REPORTS),
         battery,
       }),
-    retryNow: () => {
-      retryAtMs = 0;
-      scope.trackTask(flushQueue());
-    },
+    flushNow,
+    retryNow: () => scope.trackTask(flushNow()),
   };
 }

@@ -1,4 +1,4 @@
-import { hasStatus, isRetryableError, type ApiClient } from '@nearhand/client';
+import { ignoreRefusal, type ApiClient } from '@nearhand/client';
 import { MAX_BATCH_SIZE, routes } from '@nearhand/core';
 
 import { storeCommand } from '../cache/cacheUpdates';
@@ -18,13 +18,6 @@ export interface OutboxDependencies {
   cache: ResourceCache;
   scope: TaskScope;
   store: PersistentStore<OutboxState>;
-}
-
-/** After a 401 the entry stays queued, since the device may be in the middle of a new sign-in. */
-function throwUnlessRefused(error: unknown): void {
-  if (isRetryableError(error) || hasStatus(error, 401)) {
-    throw error;
-  }
 }
 
 /** Applies an acknowledged change before it leaves the queue, so the screen never flips back. */
@@ -63,7 +56,7 @@ async function sendRequest(
     }
     applyAcknowledgedRequest(dependencies, request);
   } catch (error) {
-    throwUnlessRefused(error);
+    ignoreRefusal(error);
     if (isUserRequest(request)) {
       onRefusal(error);
     }
@@ -80,7 +73,7 @@ async function sendReportBatch({ api, scope, store }: OutboxDependencies): Promi
 
   await api
     .request(routes.createReports, { body: { reports: [...batch], battery: battery ?? undefined } })
-    .catch(throwUnlessRefused);
+    .catch(ignoreRefusal);
 
   const state = store.getState();
   scope.trackTask(
@@ -100,13 +93,16 @@ export async function sendNextEntry(
   onRefusal: (error: unknown) => void,
 ): Promise<boolean> {
   const { requests, reports, battery } = dependencies.store.getState();
+  const hasReportBatch = reports.length > 0 || battery !== null;
 
-  const request = requests.find(isSharingRequest) ?? requests[0];
+  // This device's own location goes before the reports for its items and earbuds.
+  const userRequest = requests.find(isSharingRequest) ?? requests.find(isUserRequest);
+  const request = userRequest ?? (hasReportBatch ? undefined : requests[0]);
   if (request) {
     await sendRequest(dependencies, request, onRefusal);
     return true;
   }
-  if (reports.length > 0 || battery !== null) {
+  if (hasReportBatch) {
     await sendReportBatch(dependencies);
     return true;
   }

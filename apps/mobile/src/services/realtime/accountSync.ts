@@ -1,6 +1,7 @@
 import { resourceNameSchema } from '@nearhand/core';
 
 import { getErrorMessage } from '../../lib/errors';
+import type { UnknownBeaconMonitor } from '../alerts/unknownBeaconMonitor';
 import { BACKGROUND_RESOURCES } from '../cache/resources';
 import { isDeviceLocked } from '../device/deviceState';
 import type { ItemLocator } from '../items/itemLocator';
@@ -13,25 +14,27 @@ interface AccountSyncDependencies {
   channel: EventChannel;
   inbox: NotificationInbox;
   itemLocator: ItemLocator;
+  unknownBeacons: UnknownBeaconMonitor;
 }
 
 /** Keeps the account's data current on an unlocked device, and off a lost or erased one. */
 export function startAccountSync(
   context: AccountContext,
-  { channel, inbox, itemLocator }: AccountSyncDependencies,
+  { channel, inbox, itemLocator, unknownBeacons }: AccountSyncDependencies,
 ): void {
-  const { adapters, cache, connection, deviceState, outbox, scope, storage } = context;
+  const { adapters, cache, connection, deviceState, outbox, scope } = context;
   // A watch's screens read the watch lists, so its cache holds only what the services need.
   const resourceNames =
     adapters.deviceInfo.kind === 'watch' ? BACKGROUND_RESOURCES : resourceNameSchema.options;
-  const liveSync = startLiveSync(context, channel, () =>
-    isDeviceLocked(deviceState.getState()) ? [] : resourceNames,
-  );
+  const liveSync = startLiveSync(context, channel, resourceNames);
 
   async function removeCachedData(): Promise<void> {
     cache.queryClient.clear();
-    // The persister writes on a timer, which Android pauses in the background.
-    await Promise.all([storage.writeValue('queryCache', ''), itemLocator.clearLocations()]);
+    await Promise.all([
+      itemLocator.clearLocations(),
+      unknownBeacons.clearTrails(),
+      inbox.clearLocalAlerts(),
+    ]);
   }
 
   function notifyOfRefusal(error: unknown): void {
@@ -45,6 +48,10 @@ export function startAccountSync(
     }
   }
 
+  // The process can end between the lock and the removal.
+  if (isDeviceLocked(deviceState.getState())) {
+    scope.trackTask(removeCachedData());
+  }
   scope.addCleanup(
     deviceState.subscribe((state) =>
       scope.trackTask(isDeviceLocked(state) ? removeCachedData() : liveSync.refreshAll()),

@@ -1,3 +1,4 @@
+import { hasElapsed } from '@nearhand/client';
 import { SECOND_MS, type ResourceName } from '@nearhand/core';
 
 import { applyServerEvent } from '../cache/cacheUpdates';
@@ -12,10 +13,7 @@ export interface LiveSync {
   refreshAll: () => Promise<void>;
 }
 
-/**
- * Writes events into the cache, and refetches whenever events may have been missed.
- * While `getResourceNames` returns no names, the cache receives nothing.
- */
+/** Writes events into the cache, and refetches whenever events may have been missed. */
 export function startLiveSync(
   {
     adapters,
@@ -24,13 +22,13 @@ export function startLiveSync(
     scope,
   }: Pick<AccountContext, 'adapters' | 'cache' | 'connection' | 'scope'>,
   channel: EventChannel,
-  getResourceNames: () => readonly ResourceName[],
+  resourceNames: readonly ResourceName[],
 ): LiveSync {
   const { appState } = adapters;
   let lastRefreshAtMs = Date.now();
 
   async function refreshAll(): Promise<void> {
-    const names = getResourceNames().filter(
+    const names = resourceNames.filter(
       (name) => appState.isInForeground() || BACKGROUND_RESOURCES.includes(name),
     );
     lastRefreshAtMs = Date.now();
@@ -41,10 +39,10 @@ export function startLiveSync(
   }
 
   async function refreshIfEventsAreMissing(): Promise<void> {
-    const hasFailedResource = getResourceNames().some(
+    const hasFailedResource = resourceNames.some(
       (name) => cache.queryClient.getQueryState(queryKeys.getResourceKey(name))?.fetchFailureReason,
     );
-    const isDue = Date.now() - lastRefreshAtMs >= FALLBACK_REFRESH_INTERVAL_MS;
+    const isDue = hasElapsed(FALLBACK_REFRESH_INTERVAL_MS, lastRefreshAtMs);
     if (isDue && appState.isInForeground() && (hasFailedResource || !channel.isConnected())) {
       await refreshAll();
     }
@@ -56,13 +54,7 @@ export function startLiveSync(
     }
   }
 
-  scope.addCleanup(
-    channel.watchEvents((event) => {
-      if (getResourceNames().length > 0) {
-        scope.trackTask(applyServerEvent(cache, event));
-      }
-    }),
-  );
+  scope.addCleanup(channel.watchEvents((event) => scope.trackTask(applyServerEvent(cache, event))));
   scope.addCleanup(channel.watchConnection(refreshWhen));
   scope.addCleanup(appState.watchForegroundState(refreshWhen));
   scope.addCleanup(connection.watchReconnection(() => scope.trackTask(refreshAll())));

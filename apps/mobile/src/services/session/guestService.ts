@@ -3,6 +3,7 @@ import { GUEST_SESSION_TTL_MS, routes, type User } from '@nearhand/core';
 import { createStore } from 'zustand/vanilla';
 
 import { createResourceCache } from '../cache/resourceCache';
+import { isDeviceLocked } from '../device/deviceState';
 import type { PositionState } from '../location/positionTracker';
 import { createOutbox } from '../outbox/outbox';
 import { outboxStateSchema } from '../outbox/outboxState';
@@ -12,6 +13,7 @@ import type { AppContext, ViewerServices } from '../serviceContext';
 import { createPersistentStore, type ReadonlyStore } from '../storage/persistentStore';
 import { createTaskScope, type TaskScope } from '../taskScope';
 import { createSessionApi } from './sessionApi';
+import type { SessionService } from './sessionService';
 
 export interface GuestServices extends ViewerServices {
   email: string;
@@ -33,7 +35,7 @@ function startGuestServices(
   onExpired: () => void,
 ): GuestServices {
   const scope = createTaskScope(context.adapters.crashReporter);
-  const api = createSessionApi(context.transport, token, onExpired);
+  const api = createSessionApi(context.transport, token, scope, onExpired);
   const cache = createResourceCache(api);
   const memoryStore = createPersistentStore(outboxStateSchema.parse({}), () => Promise.resolve());
   const outbox = createOutbox({ api, cache, scope, store: memoryStore });
@@ -41,9 +43,7 @@ function startGuestServices(
   const position = { store: createStore<PositionState>(() => ({ currentFix: null })) };
   const expiresAtMs = Date.now() + GUEST_SESSION_TTL_MS;
 
-  startLiveSync({ ...context, cache, scope }, openEventChannel(context, token, scope), () => [
-    'devices',
-  ]);
+  startLiveSync({ ...context, cache, scope }, openEventChannel(context, token, scope), ['devices']);
   scope.addCleanup(context.connection.watchReconnection(outbox.retryNow));
   scope.addPeriodicTask(() => {
     if (Date.now() >= expiresAtMs) {
@@ -64,31 +64,55 @@ function startGuestServices(
   };
 }
 
-export function createGuestService(context: AppContext): GuestService {
+/** A command that is still in the outbox gets one last attempt. */
+async function revokeSession({ api, outbox, scope }: GuestServices): Promise<void> {
+  try {
+    await outbox.flushNow();
+    await api.request(routes.signOut, {});
+  } finally {
+    scope.dispose();
+  }
+}
+
+export function createGuestService(context: AppContext, session: SessionService): GuestService {
   const store = createStore<{ guest: GuestServices | null }>(() => ({ guest: null }));
 
-  function endSession(guest: GuestServices): void {
+  function handleExpiry(guest: GuestServices): void {
     guest.scope.dispose();
     if (store.getState().guest === guest) {
       store.setState({ guest: null });
     }
   }
 
-  return {
-    store,
-    signIn: async (email, code) => {
-      const { token, user } = await createApiClient(context.transport).request(routes.verifyCode, {
-        body: { email, code },
-      });
-      const guest = startGuestServices(context, token, user, () => endSession(guest));
-      store.setState({ guest });
-    },
-    signOut: () => {
-      const { guest } = store.getState();
-      if (guest) {
-        endSession(guest);
-        guest.scope.trackTask(guest.api.request(routes.signOut, {}));
-      }
-    },
-  };
+  function signOut(): void {
+    const { guest } = store.getState();
+    if (guest) {
+      store.setState({ guest: null });
+      guest.scope.trackTask(revokeSession(guest));
+    }
+  }
+
+  /** A guest's screens would cover the lost-mode message, and show their devices to a thief. */
+  function signOutIfLocked(): void {
+    const deviceState = session.getAccount()?.deviceState.getState();
+    if (deviceState && isDeviceLocked(deviceState)) {
+      signOut();
+    }
+  }
+
+  async function signIn(email: string, code: string): Promise<void> {
+    const { token, user } = await createApiClient(context.transport).request(routes.verifyCode, {
+      body: { email, code },
+    });
+    const guest = startGuestServices(context, token, user, () => handleExpiry(guest));
+    store.setState({ guest });
+
+    const account = session.getAccount();
+    if (account) {
+      guest.scope.addCleanup(account.deviceState.subscribe(signOutIfLocked));
+      signOutIfLocked();
+    }
+  }
+
+  return { store, signIn, signOut };
 }

@@ -4,6 +4,7 @@ import { startAccountServices, type AccountServices } from '../accountServices';
 import type { AppContext } from '../serviceContext';
 import type { ReadonlyStore } from '../storage/persistentStore';
 import type { Credentials } from './credentials';
+import { removeSessionData } from './sessionCleanup';
 
 export type SignOutReason = 'requested' | 'revoked' | 'erased' | 'accountDeleted';
 
@@ -20,36 +21,15 @@ export interface SessionLifecycle {
   getAccount: () => AccountServices | null;
   setState: (state: SessionState) => void;
   /** Replaces the running account services, if any. Stored data is kept. */
-  startSession: (credentials: Credentials) => Promise<void>;
+  startSession: (credentials: Credentials) => Promise<AccountServices>;
   /** Stops the account services and removes everything that they stored. */
   endSession: (reason: SignOutReason) => Promise<void>;
   /** Runs a request that revokes the current token, ignoring the 401s that it causes meanwhile. */
   runRevokingRequest: (sendRequest: () => Promise<void>) => Promise<void>;
 }
 
-async function removeAccountData({
-  adapters,
-  storage,
-  deviceState,
-}: AccountServices): Promise<void> {
-  try {
-    await Promise.all([
-      storage.removeAll(),
-      adapters.location.stopBackgroundUpdates(),
-      adapters.location.setGeofenceRegions([]),
-      adapters.notifications.dismissAllNotifications(),
-    ]);
-  } finally {
-    const { isErased } = deviceState.getState();
-    if (isErased && (await adapters.deviceControl.getCapabilities()).erase === 'factoryReset') {
-      await adapters.deviceControl.resetToFactorySettings();
-    }
-  }
-}
-
 export function createSessionLifecycle(context: AppContext): SessionLifecycle {
   const store = createStore<SessionState>(() => ({ status: 'notStarted' }));
-  let activeToken: string | null = null;
   let isRevocationExpected = false;
 
   function setState(state: SessionState): void {
@@ -67,22 +47,18 @@ export function createSessionLifecycle(context: AppContext): SessionLifecycle {
       return;
     }
 
-    activeToken = null;
+    const { isErased } = account.deviceState.getState();
     account.scope.dispose();
-    setState({
-      status: 'signedOut',
-      reason: account.deviceState.getState().isErased ? 'erased' : reason,
-    });
-    await removeAccountData(account);
+    setState({ status: 'signedOut', reason: isErased ? 'erased' : reason });
+    await removeSessionData(context.adapters, account.storage, isErased);
   }
 
-  async function startSession(credentials: Credentials): Promise<void> {
+  async function startSession(credentials: Credentials): Promise<AccountServices> {
     getAccount()?.scope.dispose();
-    activeToken = credentials.token;
     setState({ status: 'loading' });
 
     const account = await startAccountServices(context, credentials, async () => {
-      if (credentials.token === activeToken && !isRevocationExpected) {
+      if (!isRevocationExpected) {
         await endSession('revoked');
       }
     }).catch((error: unknown) => {
@@ -91,6 +67,7 @@ export function createSessionLifecycle(context: AppContext): SessionLifecycle {
     });
     setState({ status: 'signedIn', account });
     account.scope.runPeriodicTasks();
+    return account;
   }
 
   async function runRevokingRequest(sendRequest: () => Promise<void>): Promise<void> {

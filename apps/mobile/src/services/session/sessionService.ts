@@ -1,8 +1,9 @@
 import { createApiClient } from '@nearhand/client';
 import { routes } from '@nearhand/core';
 
-import { generateId } from '../../lib/generateId';
 import type { AccountServices } from '../accountServices';
+import { deviceStateSchema } from '../device/deviceState';
+import { sendCommand } from '../outbox/sendCommand';
 import type { AppContext } from '../serviceContext';
 import { createSessionStorage } from '../storage/sessionStorage';
 import {
@@ -11,6 +12,7 @@ import {
   writeCredentials,
   type Credentials,
 } from './credentials';
+import { removeSessionData } from './sessionCleanup';
 import { createSessionLifecycle, type SessionLifecycle } from './sessionLifecycle';
 
 export interface SessionService extends Pick<SessionLifecycle, 'store' | 'getAccount'> {
@@ -40,35 +42,42 @@ async function verifyCode(
   return { token, deviceId, userId: user.id, email: user.email };
 }
 
+async function restoreSession(
+  { adapters }: AppContext,
+  lifecycle: SessionLifecycle,
+): Promise<void> {
+  try {
+    const credentials = await readCredentials(adapters);
+    if (credentials) {
+      await lifecycle.startSession(credentials);
+      return;
+    }
+
+    // Data without credentials is from an interrupted sign-out or erase, or another phone's backup.
+    const storage = createSessionStorage(adapters);
+    const { isErased } = (await storage.openStore('deviceState', deviceStateSchema)).getState();
+    await removeSessionData(adapters, storage, isErased);
+    lifecycle.setState({ status: 'signedOut', reason: isErased ? 'erased' : null });
+  } catch (error) {
+    adapters.crashReporter.reportError(error);
+    lifecycle.setState({ status: 'storageUnavailable' });
+  }
+}
+
 export function createSessionService(context: AppContext): SessionService {
   const { adapters, transport } = context;
   const lifecycle = createSessionLifecycle(context);
 
-  async function restoreSession(): Promise<void> {
-    try {
-      const credentials = await readCredentials(adapters);
-      if (credentials) {
-        await lifecycle.startSession(credentials);
-        return;
-      }
-
-      // A phone restored from another's backup has that phone's data, but not its credentials.
-      await createSessionStorage(adapters).removeAll();
-      lifecycle.setState({ status: 'signedOut', reason: null });
-    } catch (error) {
-      adapters.crashReporter.reportError(error);
-      lifecycle.setState({ status: 'storageUnavailable' });
-    }
-  }
-
   return {
     store: lifecycle.store,
     getAccount: lifecycle.getAccount,
-    restoreSession,
+    restoreSession: () => restoreSession(context, lifecycle),
     requestCode: async (email) => {
       await createApiClient(transport).request(routes.requestCode, { body: { email } });
     },
     signIn: async (email, code) => {
+      // An account must not inherit the data of an earlier one whose removal failed.
+      await createSessionStorage(adapters).removeAll();
       const credentials = await verifyCode(context, email, code);
       await writeCredentials(adapters, credentials);
       await lifecycle.startSession(credentials);
@@ -77,19 +86,16 @@ export function createSessionService(context: AppContext): SessionService {
       lifecycle.runRevokingRequest(async () => {
         const credentials = await verifyCode(context, account.email, code);
         await writeCredentials(adapters, credentials);
-        await createApiClient(transport, () => credentials.token)
-          .request(routes.createCommand, {
-            body: {
-              id: generateId(),
-              targetId: credentials.deviceId,
-              type: 'lost',
-              lostMode: { enabled: false },
-            },
-          })
-          .finally(() => lifecycle.startSession(credentials));
+        const { deviceId, outbox } = await lifecycle.startSession(credentials);
+        await sendCommand(outbox, {
+          targetId: deviceId,
+          type: 'lost',
+          lostMode: { enabled: false },
+        });
       }),
     signOut: (account) =>
       lifecycle.runRevokingRequest(async () => {
+        await account.outbox.flushNow();
         await account.api.request(routes.signOut, {});
         await lifecycle.endSession('requested');
       }),

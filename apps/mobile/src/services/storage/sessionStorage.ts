@@ -18,6 +18,7 @@ export interface SessionStorage {
 
 export function createSessionStorage(adapters: ServiceAdapters): SessionStorage {
   const removedNames = new Set<string>();
+  const latestWrites = new Map<string, Promise<void>>();
 
   function readValue(name: StorageName): Promise<string | null> {
     return adapters[STORAGE_ADAPTER_NAMES[name]].getItem(getStorageKey(name));
@@ -25,7 +26,9 @@ export function createSessionStorage(adapters: ServiceAdapters): SessionStorage 
 
   async function writeValue(name: StorageName, value: string): Promise<void> {
     if (!removedNames.has(name)) {
-      await adapters[STORAGE_ADAPTER_NAMES[name]].setItem(getStorageKey(name), value);
+      const write = adapters[STORAGE_ADAPTER_NAMES[name]].setItem(getStorageKey(name), value);
+      latestWrites.set(name, write);
+      await write;
     }
   }
 
@@ -49,9 +52,11 @@ export function createSessionStorage(adapters: ServiceAdapters): SessionStorage 
     removeAll: async (retainedNames = []) => {
       const removals = Object.entries(STORAGE_ADAPTER_NAMES)
         .filter(([name]) => !retainedNames.some((retainedName) => retainedName === name))
-        .map(([name, adapterName]) => {
+        .map(async ([name, adapterName]) => {
           removedNames.add(name);
-          return adapters[adapterName].removeItem(getStorageKey(name));
+          // A write that is in flight could complete after the removal.
+          await Promise.allSettled([latestWrites.get(name)]);
+          await adapters[adapterName].removeItem(getStorageKey(name));
         });
       await Promise.all(removals);
     },
