@@ -84,9 +84,10 @@ const config: ExpoConfig = {
   },
 
   plugins: [
-    // Native files are modified in reverse order, so these two see the result of all the others.
+    // Native files are modified in reverse order, so the local plugins see the result of the rest.
     './plugins/withBeaconScanning.ts',
     './plugins/withoutUnusedIosCapabilities.ts',
+    './plugins/withIosSourceMap.ts',
     [
       'expo-audio',
       // Android plays through modules/device-control and needs no media playback service.
