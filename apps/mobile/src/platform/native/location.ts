@@ -101,24 +101,6 @@ export function createLocationAdapter(
   appState: AppStateAdapter,
   reportError: (error: unknown) => void,
 ): LocationAdapter {
-  let modeStartedInBackground: TrackingMode | null = null;
-
-  function startBackgroundUpdates(mode: TrackingMode): Promise<void> {
-    const isInForeground = appState.isInForeground();
-    modeStartedInBackground = isInForeground ? null : mode;
-    return Location.startLocationUpdatesAsync(
-      LOCATION_TASK_NAME,
-      getTaskOptions(mode, isInForeground),
-    );
-  }
-
-  // Adds the foreground service that a start in the background had to omit.
-  appState.watchForegroundState((isInForeground) => {
-    if (isInForeground && modeStartedInBackground !== null) {
-      startBackgroundUpdates(modeStartedInBackground).catch(reportError);
-    }
-  });
-
   return {
     watchPosition: (onFix) =>
       createUnsubscribe(
@@ -133,11 +115,12 @@ export function createLocationAdapter(
         () => onHeading(null),
       ),
     getCurrentFix,
-    startBackgroundUpdates,
-    stopBackgroundUpdates: () => {
-      modeStartedInBackground = null;
-      return stopBackgroundTask(LOCATION_TASK_NAME);
-    },
+    startBackgroundUpdates: (mode) =>
+      Location.startLocationUpdatesAsync(
+        LOCATION_TASK_NAME,
+        getTaskOptions(mode, appState.isInForeground()),
+      ),
+    stopBackgroundUpdates: () => stopBackgroundTask(LOCATION_TASK_NAME),
     setGeofenceRegions,
   };
 }

@@ -12,9 +12,7 @@ const library = jest.mocked(Location);
 
 function createAdapter({ isInForeground = true } = {}) {
   jest.useFakeTimers();
-  library.startLocationUpdatesAsync.mockResolvedValue();
-  const appState = createAppStateMock(isInForeground);
-  return { appState, adapter: createLocationAdapter(appState, jest.fn()) };
+  return createLocationAdapter(createAppStateMock(isInForeground), jest.fn());
 }
 
 function getLastTaskOptions() {
@@ -23,7 +21,7 @@ function getLastTaskOptions() {
 
 describe('background updates', () => {
   it('keep a stationary iPhone running', async () => {
-    await createAdapter().adapter.startBackgroundUpdates('normal');
+    await createAdapter().startBackgroundUpdates('normal');
 
     expect(getLastTaskOptions()).toMatchObject({ pausesUpdatesAutomatically: false });
     expect(getLastTaskOptions()).not.toHaveProperty('distanceInterval');
@@ -32,7 +30,7 @@ describe('background updates', () => {
   it('have no distance filter on Android', async () => {
     mockAndroid();
 
-    await createAdapter().adapter.startBackgroundUpdates('normal');
+    await createAdapter().startBackgroundUpdates('normal');
 
     expect(getLastTaskOptions()).toMatchObject({ distanceInterval: 0 });
   });
@@ -40,29 +38,17 @@ describe('background updates', () => {
   it('omit the foreground service when Android starts them in the background', async () => {
     mockAndroid();
 
-    await createAdapter({ isInForeground: false }).adapter.startBackgroundUpdates('lost');
+    await createAdapter({ isInForeground: false }).startBackgroundUpdates('lost');
 
     expect(getLastTaskOptions()).not.toHaveProperty('foregroundService');
   });
 
-  it('gain the foreground service when the app is next opened', async () => {
+  it('run in a foreground service when Android starts them in the foreground', async () => {
     mockAndroid();
-    const { adapter, appState } = createAdapter({ isInForeground: false });
-    await adapter.startBackgroundUpdates('lost');
 
-    appState.setIsInForeground(true);
+    await createAdapter().startBackgroundUpdates('normal');
 
     expect(getLastTaskOptions()).toHaveProperty('foregroundService');
-  });
-
-  it('stay stopped when the app is opened after a stop', async () => {
-    const { adapter, appState } = createAdapter({ isInForeground: false });
-    await adapter.startBackgroundUpdates('normal');
-    await adapter.stopBackgroundUpdates();
-
-    appState.setIsInForeground(true);
-
-    expect(library.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -70,7 +56,7 @@ describe('getCurrentFix', () => {
   it('resolves with null when no fix arrives within the timeout', async () => {
     library.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
-    const pendingFix = createAdapter().adapter.getCurrentFix();
+    const pendingFix = createAdapter().getCurrentFix();
     await jest.runAllTimersAsync();
 
     expect(await pendingFix).toBeNull();
@@ -79,7 +65,7 @@ describe('getCurrentFix', () => {
   it('resolves with null when location services are off', async () => {
     library.getCurrentPositionAsync.mockRejectedValue(new Error('Location is unavailable.'));
 
-    expect(await createAdapter().adapter.getCurrentFix()).toBeNull();
+    expect(await createAdapter().getCurrentFix()).toBeNull();
   });
 });
 
@@ -87,7 +73,7 @@ describe('watchPosition', () => {
   it('removes a subscription that was still starting', async () => {
     const remove = jest.fn();
     library.watchPositionAsync.mockResolvedValue({ remove });
-    const unsubscribe = createAdapter().adapter.watchPosition(jest.fn());
+    const unsubscribe = createAdapter().watchPosition(jest.fn());
 
     unsubscribe();
     await jest.runAllTimersAsync();
@@ -105,7 +91,7 @@ describe('watchHeading', () => {
   ])('converts %j to %s', (heading, expected) => {
     const onHeading = jest.fn();
     library.watchHeadingAsync.mockResolvedValue({ remove: jest.fn() });
-    createAdapter().adapter.watchHeading(onHeading);
+    createAdapter().watchHeading(onHeading);
 
     library.watchHeadingAsync.mock.lastCall?.[0]({ ...heading, magHeading: 0 });
 
@@ -122,13 +108,13 @@ describe('setGeofenceRegions', () => {
       radiusM: 200,
     }));
 
-    await createAdapter().adapter.setGeofenceRegions(regions);
+    await createAdapter().setGeofenceRegions(regions);
 
     expect(library.startGeofencingAsync.mock.lastCall?.[1]).toHaveLength(20);
   });
 
   it('stops the task for an empty list', async () => {
-    await createAdapter().adapter.setGeofenceRegions([]);
+    await createAdapter().setGeofenceRegions([]);
 
     expect(stopBackgroundTask).toHaveBeenCalledWith(GEOFENCE_TASK_NAME);
   });
