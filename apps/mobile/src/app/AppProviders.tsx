@@ -7,6 +7,7 @@ import { AppServicesContext, PlatformContext } from '../context/serviceContexts'
 import type { PlatformAdapters } from '../platform/platformAdapters';
 import type { AppServices } from '../services/appServices';
 import { createQueryClient } from '../services/cache/resourceCache';
+import { ThemeProvider } from '../theme/ThemeProvider';
 
 export interface AppProps {
   adapters: PlatformAdapters;
@@ -26,7 +27,9 @@ export function AppProviders({
       <PlatformContext value={adapters}>
         <AppServicesContext value={services}>
           <QueryClientProvider client={signedOutQueryClient}>
-            <ClockProvider>{children}</ClockProvider>
+            <ThemeProvider>
+              <ClockProvider>{children}</ClockProvider>
+            </ThemeProvider>
           </QueryClientProvider>
         </AppServicesContext>
       </PlatformContext>

@@ -9,7 +9,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePlatform } from '../context/serviceContexts';
-import { useTheme } from '../theme/useTheme';
+import { useTheme } from '../theme/ThemeProvider';
 import type { StackParams } from './routeParams';
 
 export const Stack = createNativeStackNavigator<StackParams>();

@@ -25,7 +25,7 @@ export function AccountDataScreen(): ReactElement {
         <Row
           icon="download-outline"
           title="Export my data"
-          subtitle="One file with everything stored about you"
+          subtitle="Everything stored about you"
           trailing={exportUserData.isPending ? <Spinner /> : undefined}
           isDisabled={exportUserData.isPending}
           onPress={() => exportUserData.mutate()}

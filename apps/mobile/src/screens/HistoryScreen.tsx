@@ -9,6 +9,7 @@ import { UnavailableScreen } from '../components/UnavailableScreen';
 import { HistoryViewer } from '../features/history/HistoryViewer';
 import { useTargets } from '../features/targets/useTargets';
 import { useDeleteHistory, useHistory } from '../hooks/location/useHistory';
+import { joinDetails } from '../lib/format';
 import type { ScreenProps } from '../navigation/routeParams';
 
 export function HistoryScreen({ route: { params } }: ScreenProps<'History'>): ReactElement {
@@ -24,7 +25,7 @@ export function HistoryScreen({ route: { params } }: ScreenProps<'History'>): Re
     <StackScreen
       title="History"
       description={
-        hasTrail ? `${target.name}, over the last 7 days. Only you can see this.` : undefined
+        hasTrail ? joinDetails(target.name, 'Last 7 days', 'Visible only to you') : undefined
       }
     >
       {query.data ? (

@@ -15,6 +15,8 @@ import { useOpenUrl } from '../hooks/platform/useLinks';
 import { useLocalAuthentication } from '../hooks/platform/useLocalAuthentication';
 import { useRequestCode } from '../hooks/session/useSession';
 
+const LONG_MESSAGE_LENGTH = 80;
+
 /** All that a lost device shows. */
 export function LostModeScreen({ message, contact }: LostModeValues): ReactElement {
   const { email, adapters } = useAccount();
@@ -34,13 +36,18 @@ export function LostModeScreen({ message, contact }: LostModeValues): ReactEleme
       <SignalDisc level={2}>
         <Icon name="lock-closed" size={48} color="white" />
       </SignalDisc>
-      <View className="gap-2 pb-6">
+      <View className="gap-2 pb-4">
         <Typography
           variant="sectionLabel"
           color="navyCaption"
           className="text-center"
         >{`This ${kind} is lost`}</Typography>
-        <Typography role="heading" variant="title" color="white" className="text-center">
+        <Typography
+          role="heading"
+          variant={message.length > LONG_MESSAGE_LENGTH ? 'heading' : 'title'}
+          color="white"
+          className="text-center"
+        >
           {message || 'Please return it to its owner.'}
         </Typography>
         <Typography variant="heading" color="navyCaption" className="text-center">

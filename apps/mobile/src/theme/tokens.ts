@@ -13,6 +13,7 @@ export const FIXED_COLORS = {
   navyText: '#C7D6FE',
   navyWarning: '#E2902A',
   stalePin: '#808C9E',
+  staleItemPin: '#C2CBDA',
   backdrop: '#0B1220',
 };
 

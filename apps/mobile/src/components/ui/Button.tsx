@@ -6,13 +6,27 @@ import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+interface Appearance {
+  className: string;
+  color: ColorName;
+}
+
 const VARIANTS = {
   primary: { className: 'bg-primary active:bg-primary-pressed', color: 'white' },
   danger: { className: 'bg-danger-button active:bg-danger-pressed', color: 'white' },
   secondary: { className: 'bg-container-muted active:bg-divider', color: 'foreground' },
   navy: { className: 'bg-navy-inset active:bg-navy-border', color: 'white' },
   link: { className: 'bg-transparent active:bg-badge', color: 'link' },
-} satisfies Record<string, { className: string; color: ColorName }>;
+} satisfies Record<string, Appearance>;
+
+// The label of a disabled link or navy button says why it is disabled, so it keeps its contrast.
+const DISABLED_VARIANTS: Record<keyof typeof VARIANTS, Appearance> = {
+  primary: { ...VARIANTS.primary, className: `${VARIANTS.primary.className} opacity-50` },
+  danger: { ...VARIANTS.danger, className: `${VARIANTS.danger.className} opacity-50` },
+  secondary: { ...VARIANTS.secondary, color: 'muted' },
+  navy: { ...VARIANTS.navy, color: 'navyCaption' },
+  link: { ...VARIANTS.link, color: 'muted' },
+};
 
 export interface ButtonProps {
   label: string;
@@ -31,14 +45,14 @@ export function Button({
   isDisabled = false,
   onPress,
 }: ButtonProps): ReactElement {
-  const { className, color } = VARIANTS[variant];
+  const { className, color } = (isDisabled ? DISABLED_VARIANTS : VARIANTS)[variant];
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${className} ${isDisabled ? 'opacity-50' : ''}`}
+      className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${className}`}
       onPress={() => onPress()}
     >
       {isPending && <Spinner color={color} />}

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
 import type { ColorName } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/ThemeProvider';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

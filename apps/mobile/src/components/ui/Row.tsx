@@ -11,6 +11,8 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
   title: string;
   /** Rows that show a name truncate it. Others wrap their title. */
   isTitleTruncated?: boolean;
+  /** At the end of the title's line, which leaves the row's full width to the subtitle. */
+  titleAccessory?: ReactNode;
   subtitle?: string | ReactElement;
   icon?: IconName;
   tone?: Tone;
@@ -27,6 +29,7 @@ const ROW_CLASS_NAME = 'flex-row items-center gap-3 pl-3.5';
 export function Row({
   title,
   isTitleTruncated = false,
+  titleAccessory,
   subtitle,
   icon,
   tone = 'accent',
@@ -37,20 +40,25 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const titleColor = tone === 'danger' ? 'danger' : 'foreground';
-  const hasChevron = onPress !== undefined && trailing === undefined && !isDisabled;
+  const hasChevron =
+    onPress && !isDisabled && trailing === undefined && titleAccessory === undefined;
 
   const content = (
     <>
       {icon ? <IconBadge icon={icon} tone={isDisabled ? 'neutral' : tone} /> : leading}
       <View className="min-h-[65px] flex-1 flex-row items-center gap-2.5 border-t border-divider pr-3.5">
         <View className="flex-1 py-2.5">
-          <Typography
-            variant="bodyMedium"
-            color={isDisabled ? 'muted' : titleColor}
-            numberOfLines={isTitleTruncated ? 1 : undefined}
-          >
-            {title}
-          </Typography>
+          <View className="flex-row items-center gap-2.5">
+            <Typography
+              variant="bodyMedium"
+              color={isDisabled ? 'muted' : titleColor}
+              numberOfLines={isTitleTruncated ? 1 : undefined}
+              className="flex-1"
+            >
+              {title}
+            </Typography>
+            {titleAccessory}
+          </View>
           {typeof subtitle === 'string' ? (
             <Typography variant="detail" color="muted">
               {subtitle}

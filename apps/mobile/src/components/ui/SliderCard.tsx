@@ -2,7 +2,7 @@ import Slider, { type SliderProps } from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/ThemeProvider';
 import { Typography } from './Typography';
 
 interface SliderCardProps extends Pick<

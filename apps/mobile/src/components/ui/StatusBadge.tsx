@@ -11,7 +11,7 @@ export interface StatusBadgeProps {
 
 export function StatusBadge({ label, tone }: StatusBadgeProps): ReactElement {
   return (
-    <View className={`rounded-full px-2.5 py-1 ${TONES[tone].fillClassName}`}>
+    <View className={`rounded-full px-2.5 py-[3px] ${TONES[tone].fillClassName}`}>
       <Typography variant="captionMedium" color={TONES[tone].text}>
         {label}
       </Typography>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/ThemeProvider';
 
 // Large type scales less than body type, as it does in the platforms' own apps.
 const VARIANTS = {

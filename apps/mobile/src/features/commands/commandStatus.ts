@@ -91,7 +91,7 @@ export function getCommandStatus(
         ...status,
         label: 'Not sent yet',
         tone: 'warning',
-        description: "Sends when you're connected.",
+        description: 'Sends once connected.',
         canCancel: true,
       };
     case 'cancelling':
@@ -106,7 +106,7 @@ export function getCommandStatus(
         ...status,
         label: 'Queued',
         tone: 'warning',
-        description: 'Runs when it comes online.',
+        description: 'Runs when it connects.',
         canCancel: command.type === 'erase',
       };
     case 'delivered':

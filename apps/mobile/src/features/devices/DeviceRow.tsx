@@ -50,7 +50,7 @@ export const DeviceRow = memo(function DeviceRow({
       icon={DEVICE_ICONS[device.kind]}
       title={device.name}
       subtitle={subtitle}
-      trailing={status && <StatusBadge {...status} />}
+      titleAccessory={status && <StatusBadge {...status} />}
       onPress={() => onSelect(device.id)}
     />
   );

@@ -27,3 +27,10 @@ export function groupDevices(
   }
   return [...sections.values()];
 }
+
+/** Leaves out Bluetooth earbuds, which have no session of their own. */
+export function listSignedInDevices(devices: Device[], userId: string): Device[] {
+  return devices.filter(
+    ({ ownerId, isSignedIn, pairing }) => ownerId === userId && isSignedIn && pairing === null,
+  );
+}

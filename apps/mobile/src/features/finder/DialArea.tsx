@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Rings } from '../../components/ui/Rings';
 import { useDialDiameter } from './useDialDiameter';
 
-const RING_FACTORS = [0.27, 0.39, 0.51, 0.63];
+const RING_FACTORS = [0.29, 0.385, 0.48, 0.62];
 
 /** Takes a navy screen's spare height, and centres `children` on its faint rings. */
 export function DialArea({ children }: PropsWithChildren): ReactElement {

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Pulse } from '../../components/ui/Pulse';
 import { FIXED_COLORS } from '../../theme/tokens';
 import { DialArea } from './DialArea';
-import { useDialDiameter } from './useDialDiameter';
+import { MAX_DIAL_DIAMETER, useDialDiameter } from './useDialDiameter';
 
 const HALOS = [
   { radius: 29, opacity: 0.34 },
@@ -39,7 +39,7 @@ export function SignalDisc({
   return (
     <DialArea>
       <View className="absolute">{isPulsing ? <Pulse>{disc}</Pulse> : disc}</View>
-      <View>{children}</View>
+      <View style={{ transform: [{ scale: diameter / MAX_DIAL_DIAMETER }] }}>{children}</View>
     </DialArea>
   );
 }

@@ -50,7 +50,7 @@ export function getFinderState({ estimate, measurement, wasEverReceived }: Signa
       : {
           type: 'noSignal',
           title: 'Searching',
-          description: 'Walk around until your phone picks up a signal.',
+          description: 'Walk around to pick up a signal.',
         };
   }
   if (measurement === null) {

@@ -18,7 +18,7 @@ export function GeofenceCard({ subjectId }: { subjectId: string }): ReactElement
       <Row
         icon="notifications-outline"
         title="Notify me"
-        subtitle="When they arrive at or leave a place"
+        subtitle="When they arrive or leave"
         onPress={() => navigation.navigate('NewGeofence', { userId: subjectId })}
       />
       {geofences.map((geofence) => (

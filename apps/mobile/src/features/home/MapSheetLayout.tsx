@@ -13,13 +13,15 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { SheetHandle } from '../../components/ui/SheetHandle';
 import { RADII, SHEET_SPRING } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/ThemeProvider';
 import { TargetMap, type TargetMapProps } from '../map/TargetMap';
 import { useTabBarHeight } from './useTabBarHeight';
 
 const COLLAPSED_INDEX = 0;
 const MIDDLE_INDEX = 1;
-const TITLE_HEIGHT = 68;
+// A pin stands above its coordinates, so the camera centres them lower.
+const PIN_HEADROOM = 36;
+const TITLE_HEIGHT = 66;
 const MIN_LIST_HEIGHT = 400;
 
 interface MapSheetLayoutProps extends PropsWithChildren<
@@ -50,7 +52,7 @@ export function MapSheetLayout({
     [collapsedHeight, middleHeight],
   );
   const bottom = sheetIndex === COLLAPSED_INDEX ? collapsedHeight : middleHeight;
-  const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const padding = useMemo(() => ({ top: top + PIN_HEADROOM, bottom }), [top, bottom]);
 
   useEffect(
     () => sheetRef.current?.snapToIndex(MIDDLE_INDEX),
@@ -62,7 +64,7 @@ export function MapSheetLayout({
       <TargetMap
         {...mapProps}
         padding={padding}
-        viewport={{ width, height: height - top - bottom }}
+        viewport={{ width, height: height - padding.top - padding.bottom }}
       />
       <BottomSheet
         ref={sheetRef}

@@ -32,7 +32,7 @@ export const ItemRow = memo(function ItemRow({ item, onSelect }: ItemRowProps): 
           describeMissingLocation(item, keyStatus)
         )
       }
-      trailing={
+      titleAccessory={
         item.lostMode ? (
           <StatusBadge label="Lost" tone="danger" />
         ) : (

@@ -5,6 +5,7 @@ import { SheetRow } from '../../components/SheetRow';
 import { StackScreen } from '../../components/StackScreen';
 import { Button } from '../../components/ui/Button';
 import { FailureNotice } from '../../components/ui/FailureNotice';
+import { MessageView } from '../../components/ui/MessageView';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Spinner } from '../../components/ui/Spinner';
@@ -34,11 +35,13 @@ export function UnlockOptions(): ReactElement {
       />
     );
     return (
-      <StackScreen
-        title="Waiting for approval"
-        description="On your other device, open Nearhand's Items tab and check that it shows this code."
-        footer={cancelButton}
-      >
+      <StackScreen title="Unlock your items" footer={cancelButton}>
+        <MessageView
+          icon="phone-portrait"
+          emojis={['🔑']}
+          title="Waiting for approval"
+          description="On your other device, open Nearhand's Items tab and check that it shows this code."
+        />
         <ApprovalCodePanel publicKey={keyRequest.publicKey} />
         <FailureNotice error={cancelRequest.error} />
       </StackScreen>

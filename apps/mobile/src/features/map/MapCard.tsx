@@ -13,7 +13,7 @@ export function MapCard({ renderMap }: MapCardProps): ReactElement {
 
   return (
     <View
-      className="min-h-52 grow overflow-hidden rounded-card border border-divider bg-container-muted"
+      className="min-h-44 grow overflow-hidden rounded-card border border-divider bg-container-muted"
       onLayout={({ nativeEvent: { layout } }) =>
         layout.height > 0 && setViewport({ width: layout.width, height: layout.height })
       }

@@ -8,6 +8,12 @@ import { getInitials } from '../../lib/names';
 import { DEVICE_ICONS, type TargetSymbol } from '../targets/target';
 import { PIN_BORDER_WIDTH, PinShape } from './PinShape';
 
+const FILL_CLASS_NAMES = {
+  device: { current: 'bg-navy', stale: 'bg-stale-pin' },
+  item: { current: 'bg-white', stale: 'bg-stale-item-pin' },
+  person: { current: 'bg-white', stale: 'bg-stale-pin' },
+};
+
 interface TargetPinProps {
   symbol: TargetSymbol;
   diameter: number;
@@ -16,12 +22,12 @@ interface TargetPinProps {
 
 export function TargetPin({ symbol, diameter, isStale }: TargetPinProps): ReactElement {
   const size = diameter - 2 * PIN_BORDER_WIDTH;
-  const fillClassName = symbol.type === 'device' ? 'bg-navy' : 'bg-white';
+  const fillClassName = FILL_CLASS_NAMES[symbol.type][isStale ? 'stale' : 'current'];
 
   return (
     <PinShape diameter={diameter}>
       <View
-        className={`items-center justify-center rounded-full ${isStale ? 'bg-stale-pin' : fillClassName}`}
+        className={`items-center justify-center rounded-full ${fillClassName}`}
         style={{ width: size, height: size }}
       >
         {symbol.type === 'device' && (

@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePlatform } from '../../context/serviceContexts';
 import type { MapViewProps } from '../../platform/map';
-import { useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/ThemeProvider';
 
 const NO_PADDING = { top: 0, bottom: 0 };
 

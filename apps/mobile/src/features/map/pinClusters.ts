@@ -3,7 +3,7 @@ import Supercluster from 'supercluster';
 
 import type { LocatedTarget } from '../targets/target';
 
-const OVERLAP_DISTANCE = 40;
+const OVERLAP_DISTANCE = 46;
 
 export interface PinCluster {
   id: string;

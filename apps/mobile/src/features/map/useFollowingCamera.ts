@@ -5,7 +5,7 @@ import { fitCamera, isPointVisible, WORLD_CAMERA, type Viewport } from '../../li
 import type { MapCamera } from '../../platform/map';
 
 // Room for a pin above its coordinates, and for the buttons at the right.
-const FIT_MARGIN = { width: 184, height: 116 };
+const FIT_MARGIN = { width: 184, height: 80 };
 const MIN_FIT_SIZE = 40;
 const MAX_FIT_ZOOM = 16.5;
 

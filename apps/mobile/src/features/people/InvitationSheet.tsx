@@ -53,7 +53,7 @@ export function InvitationSheet({ share, onClose }: InvitationSheetProps): React
         },
         {
           label: 'Block this address',
-          variant: 'secondary',
+          variant: 'link',
           isPending: block.isPending,
           onPress: () => block.mutate({ body: { email: share.fromEmail } }, { onSuccess: onClose }),
         },

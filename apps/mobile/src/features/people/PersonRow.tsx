@@ -33,7 +33,7 @@ export const PersonRow = memo(function PersonRow({
       leading={<Avatar displayName={displayName} />}
       title={displayName}
       subtitle={isStopPending ? STOP_PENDING_TEXT : subtitle}
-      trailing={<DistanceLabel location={location} />}
+      titleAccessory={<DistanceLabel location={location} />}
       onPress={() => onSelect(userId)}
     />
   );

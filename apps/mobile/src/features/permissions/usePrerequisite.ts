@@ -29,7 +29,7 @@ export function usePermissionPrerequisite(
   return {
     icon,
     tone: isDenied ? 'warning' : 'accent',
-    title: isDenied ? `${label} not allowed` : `${label} needed`,
+    title: isDenied ? `${label} denied` : `${label} needed`,
     description: isDenied ? `${reason} ${getSettingsInstruction(name)}` : reason,
     action: {
       label: isDenied ? 'Open Settings' : actionLabel,

@@ -6,6 +6,7 @@ import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { useAccount } from '../../context/serviceContexts';
 import { formatAddress } from '../../lib/format';
+import { listSignedInDevices } from '../devices/deviceSections';
 import { useRemoveDeviceConfirmation } from '../devices/useRemoveDeviceConfirmation';
 import { GeofenceRow } from '../geofences/GeofenceRow';
 import { ItemShareRow } from '../items/ItemShareRow';
@@ -32,9 +33,7 @@ export function AccessList({
   const getRemoveConfirmation = useRemoveDeviceConfirmation();
   const viewers = people.filter(({ outgoingShare }) => outgoingShare !== null);
   const geofencesOnUser = geofences.filter(({ subjectId }) => subjectId === userId);
-  const signedInDevices = devices.filter(
-    ({ ownerId, isSignedIn }) => ownerId === userId && isSignedIn,
-  );
+  const signedInDevices = listSignedInDevices(devices, userId);
 
   return (
     <>

@@ -50,7 +50,7 @@ export function getSatelliteGuide({
     case 'aligning':
       return {
         title: link.azimuthDeg > 0 ? 'Turn right' : 'Turn left',
-        description: 'Turn slowly until the arrow points straight ahead.',
+        description: 'Turn slowly until the arrow points up.',
         dial: link,
       };
     case 'connected':

@@ -7,16 +7,14 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { useAccount } from '../../context/serviceContexts';
 import { useUpdateUser } from '../../hooks/account/useAccountMutations';
 import { useResource } from '../../hooks/useResource';
+import { listSignedInDevices } from '../devices/deviceSections';
 import { DEVICE_ICONS } from '../targets/target';
 
 /** Chooses the one device whose location stands for the user's. */
 export function LocationDeviceRow(): ReactElement {
   const { userId } = useAccount();
   const locationDeviceId = useResource('user').data?.locationDeviceId;
-  const devices =
-    useResource('devices').data?.filter(
-      ({ ownerId, isSignedIn }) => ownerId === userId && isSignedIn,
-    ) ?? [];
+  const devices = listSignedInDevices(useResource('devices').data ?? [], userId);
   const updateUser = useUpdateUser();
 
   return (
@@ -27,7 +25,7 @@ export function LocationDeviceRow(): ReactElement {
       renderSheet={(closeSheet) => (
         <ModalSheet
           title="Share location from"
-          description="People you share with see you wherever this device is."
+          description="People see you wherever this device is."
           error={updateUser.error}
           onClose={closeSheet}
         >

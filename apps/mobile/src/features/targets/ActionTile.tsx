@@ -33,7 +33,7 @@ export function ActionTile({
       containerStyle={isTextLarge ? undefined : { flex: 1 }}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      className={`grow items-center rounded-card border border-divider px-1 py-3 ${isDisabled ? 'bg-container-muted' : 'bg-container'}`}
+      className={`grow items-center rounded-card border border-divider px-0.5 py-3 ${isDisabled ? 'bg-container-muted' : 'bg-container'}`}
       onPress={onPress}
     >
       <View className="mb-1.5 h-6 justify-center">

@@ -72,7 +72,9 @@ export function TargetList<Value>({
         ListHeaderComponent={<>{header}</>}
         ListFooterComponent={<>{footer}</>}
         ListEmptyComponent={
-          query.data ? <MessageView {...emptyMessage} /> : <QueryFallback queries={[query]} />
+          <View className="pt-2">
+            {query.data ? <MessageView {...emptyMessage} /> : <QueryFallback queries={[query]} />}
+          </View>
         }
       />
     </View>

@@ -1,3 +1,4 @@
+import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { FIXED_COLORS, THEME_COLORS, type ColorName } from './tokens';
@@ -16,6 +17,13 @@ const DARK_THEME: Theme = {
   colors: { ...FIXED_COLORS, ...THEME_COLORS.dark },
 };
 
+const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
+}
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
