@@ -1,0 +1,37 @@
+import { MINUTE_MS } from '@nearhand/core';
+
+import { addItem, createFakeTag, expect, HOME, INTERSECTIONS, test } from '../support';
+
+const WAYPOINTS = [HOME, INTERSECTIONS.haightDivisadero];
+
+test('an unknown tag that travels along raises an alert that opens its trail', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const phone = await openPhone(await createAccount('Ada'), {
+    state: { peripherals: [createFakeTag('PLANTED')] },
+    acceleratedWalk: { waypoints: WAYPOINTS, durationMs: 26 * MINUTE_MS },
+  });
+
+  phone.page.setDefaultTimeout(MINUTE_MS);
+  await phone.tapNotification('Unknown tag');
+
+  await expect(phone.page.getByText('It travelled with you')).toBeVisible();
+});
+
+test('walking away from an item raises an alert that opens the item', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const ada = await createAccount('Ada');
+  await addItem(ada);
+  const phone = await openPhone(ada, {
+    state: { peripherals: [createFakeTag('TAG-001', { position: HOME })] },
+    acceleratedWalk: { waypoints: WAYPOINTS, durationMs: 6 * MINUTE_MS },
+  });
+
+  phone.page.setDefaultTimeout(MINUTE_MS);
+  await phone.tapNotification('Keys left behind');
+
+  await expect(phone.page.getByRole('heading', { name: 'Keys' })).toBeVisible();
+});
