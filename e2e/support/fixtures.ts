@@ -110,6 +110,7 @@ export const test = baseTest.extend<ProjectOptions & TestFixtures, WorkerFixture
     );
   },
 
+  // Depends on `backend`, so that the simulators stop before the server does.
   simulateDevice: async ({ backend }, use) => {
     const simulators: DeviceSimulator[] = [];
     await use(async (session, state) => {
