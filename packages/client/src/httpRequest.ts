@@ -34,7 +34,8 @@ export async function sendHttpRequest(baseUrl: string, request: HttpRequest): Pr
       headers: request.token === null ? {} : { Authorization: `Bearer ${request.token}` },
       timeout: REQUEST_TIMEOUT_MS,
       transitional: { clarifyTimeoutError: true },
-      // React Native sends cookies by default. One set by a proxy would identify anonymous requests.
+      // React Native sends cookies by default. One set by a proxy would identify anonymous
+      // requests.
       withCredentials: false,
     });
     return response.data;

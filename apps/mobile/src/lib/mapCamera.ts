@@ -10,7 +10,9 @@ export interface Viewport {
   height: number;
 }
 
-/** Returns Web Mercator points at zoom 0, on the copy of the world that is nearest `referenceLng`. */
+/**
+ * Returns Web Mercator points at zoom 0, on the copy of the world that is nearest `referenceLng`.
+ */
 function projectCoordinates(
   { lat, lng }: Coordinates,
   referenceLng: number,

@@ -13,7 +13,8 @@ import { stopBackgroundTasks } from './session/sessionCleanup';
 import { createSessionService, type SessionService } from './session/sessionService';
 import { createTaskScope } from './taskScope';
 
-// Android ends a background job after 15 s. Work that is unfinished by then is stored or redelivered.
+// Android ends a background job after 15 s. Work that is unfinished by then is stored or
+// redelivered.
 const BACKGROUND_TASK_TIMEOUT_MS = 13 * SECOND_MS;
 
 type BackgroundTask = (account: AccountServices) => Promise<void> | void;
@@ -67,7 +68,8 @@ export function createAppServices(adapters: ServiceAdapters, transport: Transpor
     }
   }
 
-  // Storage that a launch before the first unlock could not read is readable once the app is opened.
+  // Storage that a launch before the first unlock could not read is readable once the app is
+  // opened.
   scope.addCleanup(adapters.appState.watchForegroundState(() => scope.trackTask(startServices())));
 
   return {

@@ -7,7 +7,9 @@ import type { ConnectivityAdapter, NetworkState } from '../platform/system';
 import type { ReadonlyStore } from './storage/persistentStore';
 import type { TaskScope } from './taskScope';
 
-/** `offline`: the phone has no network. `unreachable`: it has one, but the server does not answer. */
+/**
+ * `offline`: the phone has no network. `unreachable`: it has one, but the server does not answer.
+ */
 export type ConnectionStatus = 'online' | 'offline' | 'unreachable';
 
 export interface ConnectionMonitor {

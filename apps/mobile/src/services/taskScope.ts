@@ -10,7 +10,9 @@ type PeriodicTask = () => Promise<void> | void;
 /** Owns the subscriptions, periodic tasks and unawaited promises of a group of services. */
 export interface TaskScope {
   addCleanup: (cleanup: Unsubscribe) => void;
-  /** Tracks a promise that nobody awaits. A failed request is dropped; other errors are reported. */
+  /**
+   * Tracks a promise that nobody awaits. A failed request is dropped; other errors are reported.
+   */
   trackTask: (task: Promise<unknown>) => void;
   /** `task` runs every few seconds, and on each background event, where timers may be paused. */
   addPeriodicTask: (task: PeriodicTask) => void;

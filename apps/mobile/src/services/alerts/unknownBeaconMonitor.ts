@@ -54,7 +54,7 @@ function hasMoved({ hasAlerted, trail }: UnknownBeacon): boolean {
   return hasAlerted || trail.length > MAX_FIXES_PER_STAY;
 }
 
-/** Each group has its own limit, so a crowd of stationary beacons never evicts one that follows. */
+/** Each group has its own limit, so a crowd of stationary beacons never evicts a moving one. */
 function pruneBeacons(beacons: UnknownBeacon[], nowMs: number): UnknownBeacon[] {
   const currentBeacons = beacons.filter((beacon) => !isExpired(beacon, nowMs));
   return [

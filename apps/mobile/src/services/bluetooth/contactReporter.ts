@@ -13,7 +13,9 @@ interface ContactRecord {
   reportedFix: LocationFix;
 }
 
-/** Reports the phone's position for each item and each pair of earbuds that it is in contact with. */
+/**
+ * Reports the phone's position for each item and each pair of earbuds that it is in contact with.
+ */
 export function startContactReporter(
   { adapters, cache, outbox, scope }: AccountContext,
   contactMonitor: ContactMonitor,

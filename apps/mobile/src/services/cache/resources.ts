@@ -1,5 +1,6 @@
 import type { ApiClient } from '@nearhand/client';
 import {
+  resourceNameSchema,
   routes,
   type Block,
   type Device,
@@ -50,20 +51,10 @@ export const RESOURCE_LOADERS: ResourceLoaders = {
   notifications: async (api) => (await api.request(routes.listNotifications, {})).notifications,
 };
 
-export const PERSISTED_RESOURCES: ResourceName[] = [
-  'user',
-  'devices',
-  'items',
-  'itemShares',
-  'accountKey',
-  'people',
-  'locationShares',
-  'geofences',
-  'family',
-  'savedLocations',
-  'blocks',
-  'notifications',
-];
+/** A stored KeyRequest would ask for an approval that may no longer be needed. */
+export const PERSISTED_RESOURCES: ResourceName[] = resourceNameSchema.exclude([
+  'keyRequests',
+]).options;
 
 /** The resources that services read while no screen is visible. */
 export const BACKGROUND_RESOURCES: ResourceName[] = [

@@ -1,10 +1,9 @@
 import { coalesceCalls } from '@nearhand/client';
-import { isNewerObservation, type Item, type LocationFix } from '@nearhand/core';
+import { isNewerObservation, MAX_CLOCK_SKEW_MS, type Item, type LocationFix } from '@nearhand/core';
 import * as z from 'zod';
 
-import { isDeviceLocked } from '../device/deviceState';
 import type { KeyContext } from '../keys/accountKeyActions';
-import type { ReadonlyStore } from '../storage/persistentStore';
+import type { PersistentStore, ReadonlyStore } from '../storage/persistentStore';
 import {
   hasUnsearchedGap,
   listCandidateReports,
@@ -19,74 +18,95 @@ const EMPTY_SEARCH: LocationSearch = { location: null, checkedReportIds: [] };
 const itemLocationsSchema = z.object({
   searchByItemId: z.record(z.string(), locationSearchSchema).default({}),
 });
+type ItemLocations = z.output<typeof itemLocationsSchema>;
 
 /** Holds the last valid location of each item. A location never moves back in time. */
 export interface ItemLocator {
-  store: ReadonlyStore<z.output<typeof itemLocationsSchema>>;
+  store: ReadonlyStore<ItemLocations>;
   /** Decrypts what is new in the cached items. Loads no encryption module when nothing is. */
   decryptNewReports: () => Promise<void>;
   saveDirectLocation: (item: Item, fix: LocationFix) => Promise<void>;
   clearLocations: () => Promise<void>;
 }
 
-export async function createItemLocator(context: KeyContext): Promise<ItemLocator> {
-  const { api, cache, deviceState, keyStore, scope, storage, userId } = context;
-  const store = await storage.openStore('itemLocations', itemLocationsSchema);
+interface LocatorContext extends KeyContext {
+  store: PersistentStore<ItemLocations>;
+}
 
-  function getSearch(item: Item): LocationSearch {
-    return store.getState().searchByItemId[item.id] ?? EMPTY_SEARCH;
+function getSearch({ position, store }: LocatorContext, item: Item): LocationSearch {
+  const search = store.getState().searchByItemId[item.id] ?? EMPTY_SEARCH;
+  // A location that was saved while the clock was ahead would outrank every report until then.
+  const isInFuture = search.location && position.getFixAgeMs(search.location) < -MAX_CLOCK_SKEW_MS;
+  return isInFuture ? EMPTY_SEARCH : search;
+}
+
+/** Also drops the locations of items that were removed or are no longer shared. */
+async function saveSearch(
+  context: LocatorContext,
+  item: Item,
+  { location, checkedReportIds }: LocationSearch,
+): Promise<void> {
+  const knownLocation = getSearch(context, item).location;
+  const isNewer = location !== null && isNewerObservation(location, knownLocation);
+  const search = { location: isNewer ? location : knownLocation, checkedReportIds };
+
+  const entries = (context.cache.getResource('items') ?? []).map(
+    (entry) => [entry.id, entry.id === item.id ? search : getSearch(context, entry)] as const,
+  );
+  await context.store.saveState({ searchByItemId: Object.fromEntries(entries) });
+}
+
+function saveLocation(
+  context: LocatorContext,
+  item: Item,
+  location: LocationSearch['location'],
+): Promise<void> {
+  return saveSearch(context, item, { ...getSearch(context, item), location });
+}
+
+async function locateItem(context: LocatorContext, item: Item): Promise<void> {
+  const itemKey = await context.keyStore.getItemKey(item);
+  if (itemKey === null) {
+    return;
   }
 
-  /** Also drops the locations of items that were removed or are no longer shared. */
-  async function saveSearch(
-    item: Item,
-    { location, checkedReportIds }: LocationSearch,
-  ): Promise<void> {
-    const knownLocation = getSearch(item).location;
-    const isNewer = location !== null && isNewerObservation(location, knownLocation);
-    const search = { location: isNewer ? location : knownLocation, checkedReportIds };
-
-    const items = isDeviceLocked(deviceState.getState()) ? [] : (cache.getResource('items') ?? []);
-    const entries = items.map(
-      (entry) => [entry.id, entry.id === item.id ? search : getSearch(entry)] as const,
-    );
-    await store.saveState({ searchByItemId: Object.fromEntries(entries) });
+  const search = await searchReports(getSearch(context, item), item.reports, itemKey);
+  // Only the owner may list older reports.
+  if (item.ownerId !== context.userId || !hasUnsearchedGap(search, item.reports)) {
+    await saveSearch(context, item, {
+      ...search,
+      checkedReportIds: item.reports.map(({ id }) => id),
+    });
+    return;
   }
 
-  function hasNewReports(item: Item): boolean {
-    return listCandidateReports(getSearch(item), item.reports).length > 0;
+  // The reports stay unchecked until paging succeeds, so a failed request is repeated.
+  await saveLocation(context, item, search.location);
+  await saveSearch(context, item, await searchOlderPages(context.api, item.id, itemKey, search));
+}
+
+async function locateChangedItems(context: LocatorContext): Promise<void> {
+  const changedItems = context.cache
+    .getResource('items')
+    ?.filter((item) => listCandidateReports(getSearch(context, item), item.reports).length > 0);
+
+  for (const item of changedItems ?? []) {
+    // A failure for one item does not keep the next from being located.
+    const task = locateItem(context, item);
+    context.scope.trackTask(task);
+    await Promise.allSettled([task]);
   }
+}
 
-  async function locateItem(item: Item): Promise<void> {
-    const itemKey = await keyStore.getItemKey(item);
-    if (itemKey === null) {
-      return;
-    }
-
-    const search = await searchReports(getSearch(item), item.reports, itemKey);
-    // Only the owner may list older reports.
-    if (item.ownerId !== userId || !hasUnsearchedGap(search, item.reports)) {
-      await saveSearch(item, { ...search, checkedReportIds: item.reports.map(({ id }) => id) });
-      return;
-    }
-
-    // The reports stay unchecked until paging succeeds, so a failed request is repeated.
-    await saveSearch(item, { ...getSearch(item), location: search.location });
-    await saveSearch(item, await searchOlderPages(api, item.id, itemKey, search));
-  }
+export async function createItemLocator(keyContext: KeyContext): Promise<ItemLocator> {
+  const store = await keyContext.storage.openStore('itemLocations', itemLocationsSchema);
+  const context = { ...keyContext, store };
 
   return {
     store,
     clearLocations: () => store.saveState({ searchByItemId: {} }),
     saveDirectLocation: (item, fix) =>
-      saveSearch(item, { ...getSearch(item), location: { ...fix, source: 'self', label: null } }),
-    decryptNewReports: coalesceCalls(async () => {
-      for (const item of cache.getResource('items')?.filter(hasNewReports) ?? []) {
-        // A failure for one item does not keep the next from being located.
-        const task = locateItem(item);
-        scope.trackTask(task);
-        await Promise.allSettled([task]);
-      }
-    }),
+      saveLocation(context, item, { ...fix, source: 'self', label: null }),
+    decryptNewReports: coalesceCalls(() => locateChangedItems(context)),
   };
 }

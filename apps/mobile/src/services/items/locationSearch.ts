@@ -53,7 +53,10 @@ export async function searchReports(
   return { location, checkedReportIds: [...checkedReportIds].slice(0, MAX_CHECKED_REPORT_IDS) };
 }
 
-/** True when even the oldest of `reports` postdates the known location, so a valid one may lie between. */
+/**
+ * True when even the oldest of `reports` postdates the known location, so a valid one may lie
+ * between.
+ */
 export function hasUnsearchedGap(search: LocationSearch, reports: ItemReport[]): boolean {
   const oldestReport = reports.filter(({ source }) => source === 'network').at(-1);
   return (

@@ -10,7 +10,9 @@ export interface KeyContext extends AccountContext {
   keyStore: KeyStore;
 }
 
-/** Stored before the server learns of it and reused by each attempt, so a lost reply loses no key. */
+/**
+ * Stored before the server learns of it and reused by each attempt, so a lost reply loses no key.
+ */
 async function preparePendingSecret({ store }: KeyStore): Promise<AccountSecret> {
   const { deriveAccountKey, generateRecoveryKey } = await loadCrypto();
   const recoveryKey = generateRecoveryKey();
@@ -60,7 +62,9 @@ export async function createAccountKey(context: KeyContext): Promise<void> {
   await applyServerKey(context, publicKey);
 }
 
-/** Replaces the account key and every owned item's key. Earlier item locations become unreadable. */
+/**
+ * Replaces the account key and every owned item's key. Earlier item locations become unreadable.
+ */
 export async function resetAccountKey(context: KeyContext, ownedItemIds: string[]): Promise<void> {
   const { publicKey } = (await preparePendingSecret(context.keyStore)).accountKey;
   const items = await Promise.all(

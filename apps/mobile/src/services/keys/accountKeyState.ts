@@ -7,7 +7,9 @@ export type AccountSecret = z.output<typeof accountSecretSchema>;
 
 export const accountKeyStateSchema = z.object({
   secret: accountSecretSchema.nullable().default(null),
-  /** A new secret that the server may or may not have accepted. It replaces `secret` once it has. */
+  /**
+   * A new secret that the server may or may not have accepted. It replaces `secret` once it has.
+   */
   pendingSecret: accountSecretSchema.optional(),
   isRecoveryKeySaved: z.boolean().default(false),
   /** The key pair of this device's pending KeyRequest. */

@@ -28,7 +28,9 @@ export async function approveKeyRequest(
   });
 }
 
-/** Unlocks this device once its request is approved, and deletes a request that it no longer needs. */
+/**
+ * Unlocks this device once its request is approved, and deletes a request that it no longer needs.
+ */
 export async function completeKeyRequest(context: KeyContext): Promise<void> {
   const { api, cache, keyStore } = context;
   const { requestKey } = keyStore.store.getState();

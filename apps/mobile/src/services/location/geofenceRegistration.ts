@@ -2,7 +2,10 @@ import { coalesceCalls } from '@nearhand/client';
 
 import type { AccountContext } from '../serviceContext';
 
-/** Registers the geofences set on this user, so that a crossing wakes the app. The server evaluates them. */
+/**
+ * Registers the geofences set on this user, so that a crossing wakes the app. The server evaluates
+ * them.
+ */
 export function startGeofenceRegistration(context: AccountContext): void {
   const { adapters, cache, permissions, scope, userId } = context;
   let registeredRegionsJson: string | null = null;

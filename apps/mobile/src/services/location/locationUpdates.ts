@@ -11,6 +11,10 @@ export function startLocationUpdates(context: AccountContext): void {
 
   function syncForegroundUpdates(): void {
     const isGranted = permissions.store.getState().location === 'granted';
+    if (!isGranted) {
+      position.clearFix();
+    }
+
     if (isGranted && adapters.appState.isInForeground()) {
       stopForegroundUpdates ??= adapters.location.watchPosition((fix) => position.addFixes([fix]));
     } else {

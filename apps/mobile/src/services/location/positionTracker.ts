@@ -25,6 +25,7 @@ export interface PositionState {
 export interface PositionTracker {
   store: ReadonlyStore<PositionState>;
   addFixes: (fixes: LocationFix[]) => void;
+  clearFix: () => void;
   /** `fixes` are valid, in time order, and newer than every earlier fix. */
   watchFixes: (listener: (fixes: LocationFix[]) => void) => Unsubscribe;
   /** Asks the platform for one fix and adds it. */
@@ -107,6 +108,7 @@ export function createPositionTracker({ adapters, permissions }: AppContext): Po
     addFixes,
     requestFix,
     getFixAgeMs,
+    clearFix: () => store.setState({ currentFix: null }),
     watchFixes: fixEvents.subscribe,
     setClockOffset: (offsetMs) => {
       clockOffsetMs = Math.abs(offsetMs) >= MIN_CLOCK_OFFSET_MS ? offsetMs : 0;

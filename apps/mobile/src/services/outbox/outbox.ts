@@ -12,7 +12,9 @@ export const MAX_QUEUED_REPORTS = 1000;
 const MIN_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = 30 * SECOND_MS;
 
-/** The persisted queue of requests that the server has not acknowledged. One is in flight at a time. */
+/**
+ * The persisted queue of requests that the server has not acknowledged. One is in flight at a time.
+ */
 export interface Outbox {
   store: ReadonlyStore<OutboxState>;
   /** Resolves when `request` is stored, not when it is sent. */

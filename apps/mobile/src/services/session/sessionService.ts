@@ -19,7 +19,7 @@ export interface SessionService extends Pick<SessionLifecycle, 'store' | 'getAcc
   restoreSession: () => Promise<void>;
   requestCode: (email: string) => Promise<void>;
   signIn: (email: string, code: string) => Promise<void>;
-  /** Signs this lost device in again with `code`, which gives it the right to end lost mode. */
+  /** Signs this lost device in again with `code`, and queues the command that ends lost mode. */
   endLostMode: (account: AccountServices, code: string) => Promise<void>;
   /** Rejects, and changes nothing, when the server cannot revoke the session. */
   signOut: (account: AccountServices) => Promise<void>;
@@ -82,17 +82,12 @@ export function createSessionService(context: AppContext): SessionService {
       await writeCredentials(adapters, credentials);
       await lifecycle.startSession(credentials);
     },
-    endLostMode: (account, code) =>
-      lifecycle.runRevokingRequest(async () => {
-        const credentials = await verifyCode(context, account.email, code);
-        await writeCredentials(adapters, credentials);
-        const { deviceId, outbox } = await lifecycle.startSession(credentials);
-        await sendCommand(outbox, {
-          targetId: deviceId,
-          type: 'lost',
-          lostMode: { enabled: false },
-        });
-      }),
+    endLostMode: async (account, code) => {
+      const credentials = await verifyCode(context, account.email, code);
+      await writeCredentials(adapters, credentials);
+      const { deviceId, outbox } = await lifecycle.startSession(credentials);
+      await sendCommand(outbox, { targetId: deviceId, type: 'lost', lostMode: { enabled: false } });
+    },
     signOut: (account) =>
       lifecycle.runRevokingRequest(async () => {
         await account.outbox.flushNow();
