@@ -39,6 +39,8 @@ async function sendLocation(
   token: string,
 ): Promise<void> {
   const api = createApiClient(satellite, () => token);
+  // The server may already have the current fix, and replaces a location only with a newer one.
+  await context.position.requestFix();
   const fix = await context.position.getRecentFix();
   if (fix === null) {
     throw new DisplayableError("This phone can't tell where it is. Check that location is on.");

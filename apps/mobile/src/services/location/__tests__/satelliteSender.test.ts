@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { MINUTE_MS } from '@nearhand/core';
+import { MINUTE_MS, SECOND_MS } from '@nearhand/core';
 
 import { buildUser } from '../../../../../../dev/memoryServer/builders';
 import { createMemoryServer } from '../../../../../../dev/memoryServer/memoryServer';
@@ -42,6 +42,15 @@ it('sends a queued location once the link connects', async () => {
   await advanceTime();
 
   expect(listUploadedReports(phone.server)).toMatchObject([{ source: 'satellite' }]);
+});
+
+it('sends a newer fix than the one that the server has', async () => {
+  const phone = await signInWithoutNetwork();
+  await advanceTime(SECOND_MS);
+
+  await sendLocation(phone);
+
+  expect(listUploadedReports(phone.server)[0].observedAt).toBe(new Date().toISOString());
 });
 
 it('sends nothing after a cancellation', async () => {
