@@ -22,8 +22,8 @@ async function main(): Promise<void> {
     host: ALL_INTERFACES_HOST,
     port: ports.PORT,
   });
-  await seedSampleData(backend);
-  const personPositions = await startSampleSimulators(backend);
+  const sessions = await seedSampleData(backend);
+  const personPositions = await startSampleSimulators(sessions);
   await startPanelServer(ports, inbox, personPositions);
 
   console.log('Building the preview. The first build takes about a minute.');

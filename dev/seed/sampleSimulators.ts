@@ -1,11 +1,9 @@
 import type { Coordinates } from '@nearhand/core';
 
-import type { ServerAccess } from '../accounts/deviceSession';
 import type { FakePhoneControls } from '../fakes/fakePhone';
 import { startDeviceSimulator } from '../simulators/deviceSimulator';
-import { SAMPLE_DEVICES, type SampleDevice } from './sampleDevices';
 import { SAMPLE_PERIPHERALS } from './sampleItems';
-import { signInSampleDevice } from './sampleSession';
+import type { SampleSessions } from './sampleSession';
 
 function logActivity(deviceName: string, controls: FakePhoneControls): void {
   controls.watchRecords((records, previousRecords) => {
@@ -20,18 +18,17 @@ function logActivity(deviceName: string, controls: FakePhoneControls): void {
 
 /** Resolves with the position of each simulated phone by `userId`, which it keeps current. */
 export async function startSampleSimulators(
-  server: ServerAccess,
+  sessions: SampleSessions,
 ): Promise<Record<string, Coordinates>> {
   const personPositions: Record<string, Coordinates> = {};
 
-  for (const device of Object.values<SampleDevice>(SAMPLE_DEVICES)) {
+  for (const { device, ...session } of Object.values(sessions)) {
     if (device.simulation === null) {
       continue;
     }
 
     const { batteryPercent, waypoints, pauseMs = 0 } = device.simulation;
     const isPhone = device.kind === 'phone';
-    const session = await signInSampleDevice(server, device);
     const simulator = await startDeviceSimulator(session, {
       batteryPercent,
       position: waypoints[0],

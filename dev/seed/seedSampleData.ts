@@ -15,26 +15,20 @@ import {
 import { addItem, reportItemLocation, shareItem } from '../accounts/itemActions';
 import { addFamilyMember, addFriend } from '../accounts/peopleActions';
 import { INTERSECTIONS } from '../map/intersections';
-import { SAMPLE_DEVICES } from './sampleDevices';
 import { SAMPLE_ITEMS } from './sampleItems';
 import { HOME, JONAS_HOME, SAMPLE_PEOPLE, SCHOOL, STUDIO } from './samplePeople';
-import { signInSampleDevice } from './sampleSession';
+import { signInSampleDevices, type SampleSessions } from './sampleSession';
 
-type SampleSessions = Record<keyof typeof SAMPLE_PEOPLE, DeviceSession>;
+type PersonSessions = Record<keyof typeof SAMPLE_PEOPLE, DeviceSession>;
 
 const RADIUS_M = 100;
 
-async function signInPeople(server: ServerAccess): Promise<SampleSessions> {
-  const [ada, noor, jonas, mika] = await Promise.all([
-    signInSampleDevice(server, SAMPLE_DEVICES.adaTablet),
-    signInSampleDevice(server, SAMPLE_DEVICES.noorPhone),
-    signInSampleDevice(server, SAMPLE_DEVICES.jonasPhone),
-    signInSampleDevice(server, SAMPLE_DEVICES.mikaPhone),
-  ]);
-  return { ada, noor, jonas, mika };
+function getPersonSessions(sessions: SampleSessions): PersonSessions {
+  const { adaTablet, noorPhone, jonasPhone, mikaPhone } = sessions;
+  return { ada: adaTablet, noor: noorPhone, jonas: jonasPhone, mika: mikaPhone };
 }
 
-async function seedPeople({ ada, noor, jonas, mika }: SampleSessions): Promise<void> {
+async function seedPeople({ ada, noor, jonas, mika }: PersonSessions): Promise<void> {
   await initializeAccount(ada, SAMPLE_PEOPLE.ada.displayName);
   await initializeAccount(noor, SAMPLE_PEOPLE.noor.displayName);
   await initializeAccount(jonas, SAMPLE_PEOPLE.jonas.displayName);
@@ -49,7 +43,7 @@ async function seedPeople({ ada, noor, jonas, mika }: SampleSessions): Promise<v
   });
 }
 
-async function seedSavedLocations({ ada, noor, jonas }: SampleSessions): Promise<void> {
+async function seedSavedLocations({ ada, noor, jonas }: PersonSessions): Promise<void> {
   const homePlace = { ...HOME, radiusM: RADIUS_M };
 
   await ada.api.request(routes.updateUser, { body: { homePlace } });
@@ -68,20 +62,16 @@ async function seedSavedLocations({ ada, noor, jonas }: SampleSessions): Promise
   });
 }
 
-async function seedDevices({ ada }: SampleSessions): Promise<void> {
+async function seedDevices({ adaTablet, adaLaptop, noorTablet }: SampleSessions): Promise<void> {
   const { haightDivisadero, haightStanyan, pageMasonic } = INTERSECTIONS;
-
-  const laptop = await signInSampleDevice(ada.server, SAMPLE_DEVICES.adaLaptop);
-  await reportHistory(laptop, [haightDivisadero, haightStanyan, STUDIO], 3 * HOUR_MS);
-
   const earbuds = { name: 'Earbuds', peripheralId: '02:00:00:00:00:03' };
-  await addEarbuds(ada, earbuds, pageMasonic, { ageMs: 2 * DAY_MS });
 
-  const lostTablet = await signInSampleDevice(ada.server, SAMPLE_DEVICES.noorTablet);
-  await enableLostMode(ada, lostTablet.deviceId);
+  await reportHistory(adaLaptop, [haightDivisadero, haightStanyan, STUDIO], 3 * HOUR_MS);
+  await addEarbuds(adaTablet, earbuds, pageMasonic, { ageMs: 2 * DAY_MS });
+  await enableLostMode(adaTablet, noorTablet.deviceId);
 }
 
-async function seedItems({ ada, noor, jonas }: SampleSessions): Promise<void> {
+async function seedItems({ ada, noor, jonas }: PersonSessions): Promise<void> {
   const keys = await addItem(ada, SAMPLE_ITEMS.keys);
   await shareItem(ada, keys, noor);
   await shareItem(ada, keys, jonas);
@@ -98,23 +88,24 @@ async function seedItems({ ada, noor, jonas }: SampleSessions): Promise<void> {
   await reportItemLocation(noor, bike, SAMPLE_ITEMS.bike.position, { ageMs: 25 * MINUTE_MS });
 }
 
-/** Changes nothing while every sample account exists. Otherwise it creates them all afresh. */
-export async function seedSampleData(server: ServerAccess): Promise<void> {
-  const existingSessions = Object.values(await signInPeople(server));
-  const users = await Promise.all(
-    existingSessions.map(({ api }) => api.request(routes.getUser, {})),
-  );
+/** Signs in every sample device. When a sample account is missing, recreates them all first. */
+export async function seedSampleData(server: ServerAccess): Promise<SampleSessions> {
+  const existingSessions = await signInSampleDevices(server);
+  const apis = Object.values(getPersonSessions(existingSessions)).map(({ api }) => api);
+  const users = await Promise.all(apis.map((api) => api.request(routes.getUser, {})));
   if (users.every((user) => user.isProfileComplete)) {
-    return;
+    return existingSessions;
   }
 
-  for (const { api } of existingSessions) {
+  for (const api of apis) {
     await api.request(routes.deleteUser, {});
   }
 
-  const sessions = await signInPeople(server);
-  await seedPeople(sessions);
-  await seedSavedLocations(sessions);
+  const sessions = await signInSampleDevices(server);
+  const personSessions = getPersonSessions(sessions);
+  await seedPeople(personSessions);
+  await seedSavedLocations(personSessions);
+  await seedItems(personSessions);
   await seedDevices(sessions);
-  await seedItems(sessions);
+  return sessions;
 }
