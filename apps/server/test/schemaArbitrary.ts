@@ -60,7 +60,9 @@ function createTypedArbitrary(schema: JsonSchema, validValue: unknown): fc.Arbit
         name,
         createFieldArbitrary(fieldSchema as JsonSchema, validFields[name]),
       ]);
-      return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
+      return fc.record<Record<string, unknown>>(Object.fromEntries(fields), {
+        requiredKeys: schema.required ?? [],
+      });
     }
     case 'array':
       return fc.array(createTypedArbitrary(schema.items as JsonSchema, validFields[0]), {

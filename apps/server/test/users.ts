@@ -10,6 +10,7 @@ export interface ApiServer {
   url: string;
   clock: Clock;
   getLatestCode: (email: string) => string;
+  createProxyHeaders?: () => Record<string, string>;
 }
 
 interface Credentials {
@@ -23,6 +24,10 @@ export function createEmail() {
   return `user-${randomUUID().slice(-12)}@example.com`;
 }
 
+export function createAnonymousClient(server: ApiServer) {
+  return createHttpClient(server.url, server.createProxyHeaders?.());
+}
+
 /** Returns a client that sends the session of `credentials` to `server`. */
 export function connectUser(server: ApiServer, { id, email, token, deviceId }: Credentials) {
   const client = createHttpClient(server.url, { authorization: `Bearer ${token}` });
@@ -32,14 +37,14 @@ export function connectUser(server: ApiServer, { id, email, token, deviceId }: C
 export type TestUser = ReturnType<typeof connectUser>;
 
 export async function requestCode(server: ApiServer, email: string) {
-  await getBody(createHttpClient(server.url).post('/auth/code', { email }));
+  await getBody(createAnonymousClient(server).post('/auth/code', { email }));
   return server.getLatestCode(email);
 }
 
 async function signIn(server: ApiServer, email: string, device?: Partial<DeviceRegistration>) {
   const code = await requestCode(server, email);
   const { token, user, deviceId } = await getBody(
-    createHttpClient(server.url).post('/auth/verify', { email, code, device }),
+    createAnonymousClient(server).post('/auth/verify', { email, code, device }),
   );
   return connectUser(server, { id: user.id, email, token, deviceId });
 }

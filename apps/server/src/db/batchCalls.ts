@@ -1,20 +1,37 @@
+import { setTimeout } from 'node:timers/promises';
+
 import DataLoader from 'dataloader';
 
-const MAX_CALLS_PER_BATCH = 100;
+const MAX_CALLS_PER_BATCH = 200;
+// A slow batch, such as one that waits for a row lock, holds up the next one only this long.
+const MAX_WAIT_MS = 5;
 
 /**
- * Returns a function whose calls in one event-loop iteration share one call of `runBatch`, which
- * returns one result for each input, in order. Nothing is cached.
+ * Returns a function whose concurrent calls share one call of `runBatch`, which returns one result
+ * for each input, in order. Nothing is cached. Calls collect while the previous batch runs, so
+ * batches grow with the load and an idle server adds no delay.
  */
 export function batchCalls<Input, Result>(
   runBatch: (inputs: readonly Input[]) => Promise<Result[]>,
 ): (input: Input) => Promise<Result> {
-  const loader = new DataLoader(runBatch, {
+  let previousBatch: Promise<unknown> = Promise.resolve();
+
+  function startBatch(inputs: readonly Input[]): Promise<Result[]> {
+    const results = runBatch(inputs);
+    previousBatch = Promise.allSettled([results]);
+    return results;
+  }
+
+  async function scheduleBatch(dispatchBatch: () => void): Promise<void> {
+    await Promise.race([previousBatch, setTimeout(MAX_WAIT_MS)]);
+    // After every socket that is readable now, so that their calls join this batch.
+    setImmediate(dispatchBatch);
+  }
+
+  const loader = new DataLoader(startBatch, {
     cache: false,
     maxBatchSize: MAX_CALLS_PER_BATCH,
-    // The default scheduler runs before the next socket is read, which makes batches of one.
-    batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
+    batchScheduleFn: (dispatchBatch) => void scheduleBatch(dispatchBatch),
   });
-
   return (input) => loader.load(input);
 }

@@ -11,7 +11,9 @@ import type { SocketServer } from './socketTypes';
 
 // One connection listens, one publishes and one reads attachments.
 const POOL_SIZE = 3;
-const FLUSH_DELAY_MS = 10;
+const FLUSH_DELAY_MS = 20;
+// The adapter's default is 8000, a length that PostgreSQL rejects.
+const MAX_NOTIFY_BYTES = 7999;
 const ATTACHMENT_TTL_MS = 5 * SECOND_MS;
 // The adapter tries to restore its listening connection at least every 3 s.
 const LISTENER_RECOVERY_MS = 3.5 * SECOND_MS;
@@ -27,6 +29,14 @@ interface ClusterRelayOptions {
 export interface ClusterRelay {
   send: (message: BusMessage) => void;
   close: () => Promise<void>;
+}
+
+const parseMessages: (json: string) => BusMessage[] = JSON.parse;
+
+function serializeMessages(messages: BusMessage[]): string | Buffer {
+  const json = JSON.stringify(messages);
+  // The adapter writes a buffer to its table as it is, but encodes a long string twice.
+  return json.length > MAX_NOTIFY_BYTES ? Buffer.from(json) : json;
 }
 
 /** The adapter never releases a listening connection that failed, which would exhaust the pool. */
@@ -55,21 +65,24 @@ function watchListenerConnection(pool: pg.Pool, onRecovered: () => void): void {
 /** Exchanges bus messages with the other server processes, in one NOTIFY for each flush. */
 export function createClusterRelay(io: SocketServer, options: ClusterRelayOptions): ClusterRelay {
   const { logger } = options;
-  const pool = createPool(options.databaseUrl, POOL_SIZE, logger);
+  const pool = createPool(options.databaseUrl, { max: POOL_SIZE }, logger);
   let pendingMessages: BusMessage[] = [];
 
   watchListenerConnection(pool, options.onRecovered);
   io.adapter(
     createAdapter(pool, {
+      payloadThreshold: MAX_NOTIFY_BYTES,
       cleanupInterval: ATTACHMENT_TTL_MS,
       errorHandler: (err) => logger.warn({ err }, 'Cannot relay events between processes'),
     }),
   );
-  io.on('messages', (messages) => messages.forEach(options.onMessage));
+  io.on('messages', (json) =>
+    parseMessages(Buffer.from(json).toString()).forEach(options.onMessage),
+  );
 
   function flushMessages(): void {
     if (pendingMessages.length > 0) {
-      io.serverSideEmit('messages', pendingMessages);
+      io.serverSideEmit('messages', serializeMessages(pendingMessages));
       pendingMessages = [];
     }
   }

@@ -2,13 +2,13 @@ import type { ServerEvent, SOCKET_EVENT_NAME } from '@nearhand/core';
 import type { Server, Socket } from 'socket.io';
 
 import type { Session } from '../modules/auth/sessionRepository';
-import type { BusMessage } from './eventBus';
 
 type ClientEvents = Record<string, never>;
 type ServerEvents = Record<typeof SOCKET_EVENT_NAME, (event: ServerEvent) => void>;
 
 interface ClusterEvents {
-  messages: (messages: BusMessage[]) => void;
+  /** A `BusMessage[]` as JSON, which the adapter passes on much faster than nested objects. */
+  messages: (json: string | Uint8Array) => void;
 }
 
 interface SocketData {

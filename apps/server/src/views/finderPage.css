@@ -58,13 +58,13 @@ body {
 }
 
 header {
-  padding: 72px 24px 48px;
+  padding: 64px 24px 44px;
   border-radius: 0 0 20px 20px;
   background: repeating-radial-gradient(
-    circle at 50% 108px,
-    var(--panel) 0 70.5px,
-    var(--panel-border) 71px 71.5px,
-    var(--panel) 72px
+    circle at 50% 100px,
+    var(--panel) 0 54.5px,
+    var(--panel-border) 55px 55.5px,
+    var(--panel) 56px
   );
   color: #ffffff;
   text-align: center;
@@ -73,7 +73,7 @@ header {
 .mark {
   width: 72px;
   height: 72px;
-  margin: 0 auto 20px;
+  margin: 0 auto 32px;
 }
 
 .caption {

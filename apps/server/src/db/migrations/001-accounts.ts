@@ -1,4 +1,9 @@
 export const ACCOUNTS_SQL = `
+  -- The format of JavaScript's toISOString.
+  create function format_timestamp(value timestamptz) returns text language sql stable as $$
+    select to_char(value at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  $$;
+
   create table users (
     id uuid primary key default gen_random_uuid(),
     email text not null unique,

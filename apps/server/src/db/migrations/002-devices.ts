@@ -41,7 +41,7 @@ export const DEVICES_SQL = `
   create index on sessions (expires_at) where expires_at is not null;
 
   create table device_reports (
-    device_id uuid not null references devices on delete cascade,
+    device_id uuid not null,
     id uuid not null,
     observed_at timestamptz not null,
     lat double precision not null,
@@ -52,4 +52,15 @@ export const DEVICES_SQL = `
     primary key (device_id, id)
   );
   create index on device_reports (device_id, observed_at);
+
+  -- In place of a foreign key, which would check every inserted row. The one statement that inserts
+  -- reports has already locked their devices.
+  create function delete_device_reports() returns trigger language plpgsql as $$
+    begin
+      delete from device_reports where device_id = old.id;
+      return null;
+    end
+  $$;
+  create trigger delete_device_reports after delete on devices
+    for each row execute function delete_device_reports();
 `;

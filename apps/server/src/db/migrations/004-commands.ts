@@ -41,4 +41,6 @@ export const COMMANDS_SQL = `
     created_at timestamptz not null default now(),
     payload bytea
   );
+  -- Uncompressed, because a row lives for seconds.
+  alter table socket_io_attachments alter payload set storage external;
 `;

@@ -48,7 +48,7 @@ export const PEOPLE_SQL = `
     where shares.state = 'active' and subjects.is_sharing_location
   $$;
 
-  -- evaluated_until is the observed_at of the newest report that last_state reflects.
+  -- Only a report observed after evaluated_until can change last_state.
   create table geofences (
     id uuid primary key default gen_random_uuid(),
     share_id uuid not null references location_shares on delete cascade,

@@ -3,26 +3,26 @@ import type { SessionScope } from '@nearhand/core';
 import { getTimestamp, type Clock } from '../../clock';
 import { batchCalls } from '../../db/batchCalls';
 import type { Database, Db } from '../../db/database';
+import { prepareStatement } from '../../db/prepareStatement';
 import type { SessionsTable } from '../../db/tables';
 
 export type Session = Omit<SessionsTable, 'createdAt'>;
 export type SessionLoader = (tokenHash: string) => Promise<Session | undefined>;
 
 const FIND_SESSIONS_SQL = `
-  select token_hash as "tokenHash", user_id as "userId", device_id as "deviceId", scope,
-    expires_at as "expiresAt"
-  from sessions
-  where token_hash = any($1) and (expires_at is null or expires_at > $2)
+  with result as (
+    select token_hash as "tokenHash", user_id as "userId", device_id as "deviceId", scope,
+      format_timestamp(expires_at) as "expiresAt"
+    from sessions
+    where token_hash = any($1) and (expires_at is null or expires_at > $2)
+  )
 `;
 
-export function createSessionLoader({ pool }: Database, clock: Clock): SessionLoader {
-  return batchCalls(async (tokenHashes) => {
-    const { rows } = await pool.query<Session>({
-      name: 'find_sessions',
-      text: FIND_SESSIONS_SQL,
-      values: [tokenHashes, getTimestamp(clock)],
-    });
+export function createSessionLoader(database: Database, clock: Clock): SessionLoader {
+  const findSessions = prepareStatement<Session>(database, 'find_sessions', FIND_SESSIONS_SQL);
 
+  return batchCalls(async (tokenHashes) => {
+    const rows = await findSessions(tokenHashes, getTimestamp(clock));
     const sessions = new Map(rows.map((session) => [session.tokenHash, session]));
     return tokenHashes.map((tokenHash) => sessions.get(tokenHash));
   });

@@ -6,7 +6,7 @@ import { MARK_PNG, renderTemplate } from '../../views/templates';
 const MARK_CONTENT_ID = 'mark@nearhand';
 
 export function buildSignInEmail(to: string, code: string, publicUrl: string): MailMessage {
-  const instructions = `Enter it in the Nearhand app. It works once, for ${SIGN_IN_CODE_TTL_MS / MINUTE_MS} minutes.`;
+  const instructions = `Enter it in the app within ${SIGN_IN_CODE_TTL_MS / MINUTE_MS} minutes.`;
   const warning = 'Never share this code. Anyone who has it can find and erase your devices.';
   const footer = `Didn't ask for a code? You can ignore this e-mail.`;
   const serverName = new URL(publicUrl).hostname;

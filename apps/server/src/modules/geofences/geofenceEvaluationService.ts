@@ -3,15 +3,10 @@ import { GEOFENCE_COOLDOWN_MS, getAgeMs, type LocationFix } from '@nearhand/core
 import { getTimestamp } from '../../clock';
 import { runInTransaction, type AppContext, type TransactionContext } from '../../context';
 import { listLocationViewers } from '../people/peopleRepository';
+import type { UpdatedDevice } from '../reports/uploadRepository';
 import { getUser } from '../users/userRepository';
-import {
-  advanceGeofences,
-  listUnevaluatedFixes,
-  lockSubjectGeofences,
-  updateGeofence,
-  type GeofenceRow,
-} from './geofenceRepository';
-import { applyFixes } from './geofenceRules';
+import { lockSubjectGeofences, updateGeofence, type GeofenceRow } from './geofenceRepository';
+import { applyFixes, filterNewerFixes } from './geofenceRules';
 
 async function fireGeofence(context: TransactionContext, geofence: GeofenceRow): Promise<void> {
   const { db, clock } = context;
@@ -30,45 +25,45 @@ async function fireGeofence(context: TransactionContext, geofence: GeofenceRow):
   await context.pushSender.send(geofence.watcherId, title, body, { type: 'person', id: subjectId });
 }
 
-async function evaluateGeofence(
+/** The lock makes concurrent reports of one arrival send one push. */
+async function storeTransitions(
   context: TransactionContext,
-  geofence: GeofenceRow,
+  subjectId: string,
   fixes: LocationFix[],
 ): Promise<void> {
-  const { evaluatedUntil } = geofence;
-  const newFixes = fixes.filter(
-    (fix) => evaluatedUntil === null || fix.observedAt > evaluatedUntil,
-  );
-  const { state, isTriggered } = applyFixes(geofence, newFixes);
+  const { db, clock } = context;
+  const geofences = await lockSubjectGeofences(db, subjectId);
+  const viewers = await listLocationViewers(db, subjectId, getTimestamp(clock));
 
-  if (state !== geofence.lastState) {
-    await updateGeofence(context.db, geofence.id, { lastState: state });
-  }
-  if (isTriggered) {
-    await fireGeofence(context, geofence);
+  for (const geofence of geofences) {
+    const change = applyFixes(geofence, fixes);
+    if (change === null || viewers.every((viewer) => viewer.shareId !== geofence.shareId)) {
+      continue;
+    }
+
+    const { isTriggered, ...status } = change;
+    await updateGeofence(db, geofence.id, status);
+    if (isTriggered) {
+      await fireGeofence(context, geofence);
+    }
   }
 }
 
-/**
- * Applies the stored reports that the subject's geofences have not seen. Reading them under a lock
- * makes concurrent, repeated and late uploads safe, and completes an evaluation that was cut off.
- */
-export function evaluateGeofences(appContext: AppContext, subjectId: string): Promise<void> {
-  return runInTransaction(appContext, async (context) => {
-    const { db, clock } = context;
-    const geofences = await lockSubjectGeofences(db, subjectId);
-    const fixes = await listUnevaluatedFixes(db, subjectId);
-    const newestFix = fixes.at(-1);
-    if (newestFix === undefined) {
-      return;
-    }
+/** Almost no upload crosses a boundary, and only one that does costs a further statement. */
+export async function evaluateGeofences(
+  context: AppContext,
+  device: UpdatedDevice,
+  reports: LocationFix[],
+): Promise<void> {
+  const fixes = filterNewerFixes(reports, device.previousObservedAt);
+  // If a process ended between a commit and its evaluation, the next poll completes it.
+  if (device.location !== null) {
+    fixes.push(device.location);
+  }
 
-    const viewers = await listLocationViewers(db, subjectId, getTimestamp(clock));
-    for (const geofence of geofences) {
-      if (viewers.some((viewer) => viewer.shareId === geofence.shareId)) {
-        await evaluateGeofence(context, geofence, fixes);
-      }
-    }
-    await advanceGeofences(db, subjectId, newestFix.observedAt);
-  });
+  if (device.geofences?.some((geofence) => applyFixes(geofence, fixes) !== null)) {
+    await runInTransaction(context, (transactionContext) =>
+      storeTransitions(transactionContext, device.ownerId, fixes),
+    );
+  }
 }

@@ -1,4 +1,4 @@
-import type { Geofence, LocationFix } from '@nearhand/core';
+import type { Geofence } from '@nearhand/core';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 
 import type { Db } from '../../db/database';
@@ -31,20 +31,6 @@ export function lockSubjectGeofences(db: Db, subjectId: string): Promise<Geofenc
     .execute();
 }
 
-/** Returns the fixes of the subject's location device that any geofence has not seen, oldest first. */
-export async function listUnevaluatedFixes(db: Db, subjectId: string): Promise<LocationFix[]> {
-  const { rows } = await sql<LocationFix>`
-    select lat, lng, accuracy_m, observed_at from device_reports
-    where device_id = (select location_device_id from users where id = ${subjectId})
-      and observed_at > (
-        select min(coalesce(evaluated_until, '-infinity'))
-        from geofences where subject_id = ${subjectId}
-      )
-    order by observed_at
-  `.execute(db);
-  return rows;
-}
-
 export function insertGeofence(db: Db, geofence: Insertable<GeofencesTable>): Promise<GeofenceRow> {
   return db.insertInto('geofences').values(geofence).returningAll().executeTakeFirstOrThrow();
 }
@@ -55,18 +41,6 @@ export async function updateGeofence(
   changes: Updateable<GeofencesTable>,
 ): Promise<void> {
   await db.updateTable('geofences').set(changes).where('id', '=', id).execute();
-}
-
-export async function advanceGeofences(
-  db: Db,
-  subjectId: string,
-  observedAt: string,
-): Promise<void> {
-  await db
-    .updateTable('geofences')
-    .set({ evaluatedUntil: sql`greatest(evaluated_until, ${observedAt})` })
-    .where('subjectId', '=', subjectId)
-    .execute();
 }
 
 /** Returns the subject's geofences to `unknown`, from which no transition fires. */

@@ -1,5 +1,6 @@
 import {
   getDistanceM,
+  isNewerObservation,
   type Circle,
   type GeofenceState,
   type GeofenceTrigger,
@@ -12,6 +13,17 @@ const TRIGGER_TRANSITIONS: Record<GeofenceTrigger, { from: GeofenceState; to: Ge
   arrive: { from: 'outside', to: 'inside' },
   leave: { from: 'inside', to: 'outside' },
 };
+
+export interface GeofenceStatus extends Circle {
+  trigger: GeofenceTrigger;
+  lastState: GeofenceState;
+  evaluatedUntil: string | null;
+}
+
+interface GeofenceChange extends Pick<GeofenceStatus, 'lastState' | 'evaluatedUntil'> {
+  /** True if any fix made the transition of the geofence's trigger. */
+  isTriggered: boolean;
+}
 
 export function getGeofenceState(
   circle: Circle,
@@ -29,19 +41,26 @@ export function getGeofenceState(
   return lastState;
 }
 
-/** Applies `fixes`, oldest first. `isTriggered` is true if any of them made the transition. */
-export function applyFixes(
-  geofence: Circle & { trigger: GeofenceTrigger; lastState: GeofenceState },
-  fixes: LocationFix[],
-): { state: GeofenceState; isTriggered: boolean } {
+/** Returns the fixes that were observed after `timestamp`, or all of them if it is null. */
+export function filterNewerFixes(fixes: LocationFix[], timestamp: string | null): LocationFix[] {
+  const reference = timestamp === null ? null : { observedAt: timestamp };
+  return fixes.filter((fix) => isNewerObservation(fix, reference));
+}
+
+/** Applies `fixes`, oldest first. Returns null when none of them changes the state. */
+export function applyFixes(geofence: GeofenceStatus, fixes: LocationFix[]): GeofenceChange | null {
   const { from, to } = TRIGGER_TRANSITIONS[geofence.trigger];
   let state = geofence.lastState;
   let isTriggered = false;
+  let hasChanged = false;
+  let evaluatedUntil = geofence.evaluatedUntil;
 
-  for (const fix of fixes) {
+  for (const fix of filterNewerFixes(fixes, geofence.evaluatedUntil)) {
     const nextState = getGeofenceState(geofence, state, fix);
     isTriggered ||= state === from && nextState === to;
+    hasChanged ||= state !== nextState;
     state = nextState;
+    evaluatedUntil = fix.observedAt;
   }
-  return { state, isTriggered };
+  return hasChanged ? { lastState: state, evaluatedUntil, isTriggered } : null;
 }

@@ -1,5 +1,6 @@
 import {
   getFixRejectionCode,
+  isOnline,
   type LocationReport,
   type ReportBatch,
   type ReportBatchResult,
@@ -24,10 +25,15 @@ function normalizeBattery(battery: ReportBatch['battery']): Upload['battery'] {
 }
 
 /** Sorts before clamping, which can give several reports the same time. */
-function normalizeReports(reports: LocationReport[], nowMs: number): StoredReport[] {
+function normalizeReports(
+  deviceId: string,
+  reports: LocationReport[],
+  nowMs: number,
+): StoredReport[] {
   return reports
     .toSorted((first, second) => Date.parse(first.observedAt) - Date.parse(second.observedAt))
     .map((report) => ({
+      deviceId,
       id: report.id,
       lat: report.lat,
       lng: report.lng,
@@ -46,10 +52,10 @@ async function processUpload(context: AppContext, upload: Upload): Promise<void>
   }
 
   publishUpload(context, device);
-  if (device.hasGeofences && upload.reports.length > 0) {
-    await evaluateGeofences(context, device.ownerId);
+  if (device.geofences !== null) {
+    await evaluateGeofences(context, device, upload.reports);
   }
-  if (device.hasFoundAlerts) {
+  if (device.hasFoundAlerts && isOnline(device.lastSeenAt, context.clock.getNowMs())) {
     await fireFoundAlerts(context, { ...device, type: 'device' });
   }
 }
@@ -83,7 +89,7 @@ export async function storeReports(
   await processUpload(context, {
     deviceId: device.id,
     battery: normalizeBattery(batch.battery),
-    reports: normalizeReports(accepted, nowMs),
+    reports: normalizeReports(device.id, accepted, nowMs),
   });
   return { rejected };
 }

@@ -3,10 +3,11 @@ import type { TargetLocation } from '@nearhand/core';
 import { getTimestamp, type Clock } from '../../clock';
 import { batchCalls } from '../../db/batchCalls';
 import type { Database } from '../../db/database';
+import { prepareStatement } from '../../db/prepareStatement';
+import type { Tables } from '../../db/tables';
+import type { GeofenceStatus } from '../geofences/geofenceRules';
 
-export interface StoredReport extends TargetLocation {
-  id: string;
-}
+export type StoredReport = Tables['deviceReports'];
 
 export interface Upload {
   deviceId: string;
@@ -22,12 +23,15 @@ export interface UpdatedDevice {
   name: string;
   battery: number | null;
   lastSeenAt: string;
-  /** Null unless the device's latest location changed. */
-  newLocation: TargetLocation | null;
+  location: TargetLocation | null;
+  isLocationNew: boolean;
+  /** The time of `location` before the upload. */
+  previousObservedAt: string | null;
   isLocationDevice: boolean;
   familyMemberIds: string[];
   locationViewerIds: string[];
-  hasGeofences: boolean;
+  /** Null unless this is the owner's location device and a geofence is in force. */
+  geofences: GeofenceStatus[] | null;
   hasFoundAlerts: boolean;
 }
 
@@ -49,7 +53,7 @@ const STORE_UPLOADS_SQL = `
     on conflict do nothing
     returning device_id, id
   ), statuses as (
-    select statuses.*, coalesce(
+    select statuses.*, locked.located_at as previous_located_at, coalesce(
       "observedAt" > coalesce(locked.located_at, '-infinity')
         and ("deviceId", "reportId") in (select * from inserted),
       false
@@ -59,27 +63,38 @@ const STORE_UPLOADS_SQL = `
       "reportId" uuid, "observedAt" timestamptz, location json
     )
     join locked on locked.id = "deviceId"
+  ), result as (
+    update devices set
+      -- A phone reports for its earbuds, possibly long after it lost contact with them.
+      last_seen_at = case
+        when peripheral_id is null then $4 else greatest(last_seen_at, coalesce("observedAt", $4))
+      end,
+      battery = case when "hasBattery" then statuses.battery else devices.battery end,
+      located_at = case when is_newer then "observedAt" else located_at end,
+      location = case when is_newer then statuses.location else devices.location end
+    from statuses, users owners
+    where devices.id = "deviceId" and owners.id = owner_id
+    returning devices.id, owner_id as "ownerId", name, devices.battery,
+      format_timestamp(last_seen_at) as "lastSeenAt",
+      devices.location, is_newer as "isLocationNew",
+      format_timestamp(previous_located_at) as "previousObservedAt",
+      devices.id is not distinct from owners.location_device_id as "isLocationDevice",
+      to_json(array(
+        select id from users where family_id = owners.family_id and id <> owners.id
+      )) as "familyMemberIds",
+      to_json(array(
+        select viewer_id from list_location_viewers($4) where subject_id = owners.id
+      )) as "locationViewerIds",
+      (
+        select json_agg(json_build_object(
+          'lat', lat, 'lng', lng, 'radiusM', radius_m, 'trigger', trigger,
+          'lastState', last_state, 'evaluatedUntil', evaluated_until
+        ))
+        from geofences join list_location_viewers($4) using (share_id, subject_id)
+        where subject_id = owners.id and devices.id = owners.location_device_id
+      ) as geofences,
+      exists (select from found_alerts where target_id = devices.id) as "hasFoundAlerts"
   )
-  update devices set
-    last_seen_at = $4,
-    battery = case when "hasBattery" then statuses.battery else devices.battery end,
-    located_at = case when is_newer then "observedAt" else located_at end,
-    location = case when is_newer then statuses.location else devices.location end
-  from statuses, users owners
-  where devices.id = "deviceId" and owners.id = owner_id
-  returning devices.id, owner_id as "ownerId", name, devices.battery,
-    last_seen_at as "lastSeenAt",
-    case when is_newer then devices.location end as "newLocation",
-    devices.id is not distinct from owners.location_device_id as "isLocationDevice",
-    to_json(array(
-      select id from users where family_id = owners.family_id and id <> owners.id
-    )) as "familyMemberIds",
-    to_json(array(
-      select viewer_id from list_location_viewers($4) where subject_id = owners.id
-    )) as "locationViewerIds",
-    devices.id is not distinct from owners.location_device_id
-      and exists (select from geofences where subject_id = owners.id) as "hasGeofences",
-    exists (select from found_alerts where target_id = devices.id) as "hasFoundAlerts"
 `;
 
 /** One statement can update a row only once, so the uploads of one device become one upload. */
@@ -104,33 +119,39 @@ function mergeUploads(uploads: readonly Upload[]): Upload[] {
   return [...mergedUploads.values()];
 }
 
-function getStatus({ deviceId, battery, reports }: Upload): object {
-  const status = { deviceId, hasBattery: battery !== undefined, battery };
-  const newestReport = reports.at(-1);
-  if (newestReport === undefined) {
-    return status;
-  }
-
-  const { id: reportId, ...location } = newestReport;
-  return { reportId, observedAt: location.observedAt, location, ...status };
+function buildLocation(report: StoredReport): TargetLocation {
+  const { lat, lng, accuracyM, observedAt, label, source } = report;
+  return { lat, lng, accuracyM, observedAt, label, source };
 }
 
-export function createUploadWriter({ pool }: Database, clock: Clock): UploadWriter {
+function buildStatus({ deviceId, battery, reports }: Upload): object {
+  const newestReport = reports.at(-1);
+
+  return {
+    deviceId,
+    hasBattery: battery !== undefined,
+    battery,
+    reportId: newestReport?.id,
+    observedAt: newestReport?.observedAt,
+    location: newestReport && buildLocation(newestReport),
+  };
+}
+
+export function createUploadWriter(database: Database, clock: Clock): UploadWriter {
+  const storeUploads = prepareStatement<UpdatedDevice>(
+    database,
+    'store_uploads',
+    STORE_UPLOADS_SQL,
+  );
+
   return batchCalls(async (uploads) => {
     const mergedUploads = mergeUploads(uploads);
-    const reports = mergedUploads.flatMap(({ deviceId, reports }) =>
-      reports.map((report) => ({ deviceId, ...report })),
+    const rows = await storeUploads(
+      mergedUploads.map((upload) => upload.deviceId),
+      JSON.stringify(mergedUploads.map(buildStatus)),
+      JSON.stringify(mergedUploads.flatMap((upload) => upload.reports)),
+      getTimestamp(clock),
     );
-    const { rows } = await pool.query<UpdatedDevice>({
-      name: 'store_uploads',
-      text: STORE_UPLOADS_SQL,
-      values: [
-        mergedUploads.map((upload) => upload.deviceId),
-        JSON.stringify(mergedUploads.map(getStatus)),
-        JSON.stringify(reports),
-        getTimestamp(clock),
-      ],
-    });
 
     const devices = new Map(rows.map((device) => [device.id, device]));
     return uploads.map((upload) => devices.get(upload.deviceId));

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@nearhand/core';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -10,6 +11,9 @@ import {
   findDevice,
   getBody,
   listDevices,
+  listTablesContaining,
+  postReport,
+  runConcurrently,
   sendCommand,
   setUpTestServer,
 } from '../../../../test';
@@ -60,6 +64,18 @@ describe('DELETE /devices/:id', () => {
     await expect.poll(socket.isConnected).toBe(false);
   });
 
+  it('leaves no report of a device that is still reporting', async () => {
+    const { owner, target } = await createOwnerAndTarget(server);
+    await postReport(target);
+
+    await Promise.all([
+      owner.delete(`/devices/${target.deviceId}`),
+      runConcurrently(30, () => target.post('/reports', { reports: [buildReport(server)] })),
+    ]);
+
+    expect(await listTablesContaining(server, target.deviceId)).not.toContain('device_reports');
+  });
+
   it('moves location sharing to the remaining phone', async () => {
     const oldPhone = await createUser(server);
     const newPhone = await addDevice(oldPhone, { kind: 'phone' });
@@ -108,6 +124,19 @@ describe('earbuds', () => {
     });
 
     expect(await findDevice(user, earbuds.id)).toMatchObject({ location: { lat: 11 } });
+  });
+
+  it('were last seen at the time of the contact, not of the upload', async () => {
+    const { user, earbuds } = await createEarbuds();
+    const report = buildReport(server);
+    server.clock.advanceTime(HOUR_MS);
+
+    await user.post(`/devices/${earbuds.id}/reports`, { reports: [report] });
+
+    expect(await findDevice(user, earbuds.id)).toMatchObject({
+      online: false,
+      lastSeenAt: report.observedAt,
+    });
   });
 
   it('are the only devices that another device can report for', async () => {

@@ -151,6 +151,21 @@ it('sends one push for concurrent reports of one arrival', async () => {
   expect(await listAlerts()).toHaveLength(1);
 });
 
+it('sends the push of an interrupted evaluation at the next poll', async () => {
+  const { subject, listAlerts } = await watchSubject(OUTSIDE_LAT);
+  server.clock.advanceTime(SECOND_MS);
+  const report = buildReport(server, { lat: INSIDE_LAT });
+  await server.context.batched.storeUpload({
+    deviceId: subject.deviceId,
+    battery: undefined,
+    reports: [{ ...report, deviceId: subject.deviceId, label: null, source: 'self' }],
+  });
+
+  await subject.post('/commands/fetch');
+
+  expect(await listAlerts()).toHaveLength(1);
+});
+
 it('ignores a device that the subject does not share from', async () => {
   const { subject, listAlerts } = await watchSubject(OUTSIDE_LAT);
 

@@ -68,7 +68,7 @@ describe('applyRetention', () => {
   it('deletes a backlog in statements of bounded size', async () => {
     const user = await createUser(server);
     await postReport(user);
-    await server.database.pool.query(
+    await server.database.batchPool.query(
       `insert into device_reports (device_id, id, observed_at, lat, lng, accuracy_m, source)
        select $1, gen_random_uuid(), $2, 10, 20, 5, 'self' from generate_series(1, $3)`,
       [user.deviceId, buildAge(8).observedAt, 2 * DELETE_BATCH_SIZE + 1],
