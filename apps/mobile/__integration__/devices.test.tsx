@@ -122,6 +122,15 @@ describe('device detail', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kitchen');
   });
 
+  it('keeps the confirmation open while a removal is running', async () => {
+    const { server } = await renderTablet();
+    server.suspendRoute('deleteDevice');
+
+    await pressControls('Tablet', 'Remove', 'Remove');
+
+    expect(screen.getByLabelText('Cancel')).toBeDisabled();
+  });
+
   it("shows the server's message for a refused command", async () => {
     const { server } = await renderTablet();
     server.failRoute('createCommand', { status: 403, message: 'Only the owner can do that.' });

@@ -54,9 +54,9 @@ export async function renderSignedInApp(
 }
 
 /** Runs something that happens outside the app, such as a server event. */
-export async function runExternalEvent(triggerEvent: () => void) {
-  act(() => {
-    triggerEvent();
+export async function runExternalEvent(triggerEvent: () => unknown) {
+  await act(async () => {
+    await triggerEvent();
   });
   await advanceApp();
 }

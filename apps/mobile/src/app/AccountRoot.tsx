@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { usePlatform } from '../context/serviceContexts';
 import { RingingOverlay } from '../features/devices/RingingOverlay';
 import { useDeviceState } from '../hooks/devices/useThisDevice';
+import { useGuest } from '../hooks/session/useSession';
 import { ErasedScreen } from '../screens/ErasedScreen';
 import { LostModeScreen } from '../screens/LostModeScreen';
+import { GuestRoot } from './GuestRoot';
 import { PhoneRoot } from './PhoneRoot';
 import { WatchRoot } from './WatchRoot';
 
@@ -12,6 +14,7 @@ import { WatchRoot } from './WatchRoot';
 export function AccountRoot(): ReactElement {
   const { deviceInfo } = usePlatform();
   const { isErased, lostMode } = useDeviceState();
+  const guest = useGuest();
 
   if (isErased) {
     return <ErasedScreen />;
@@ -19,9 +22,11 @@ export function AccountRoot(): ReactElement {
   if (deviceInfo.kind === 'watch') {
     return <WatchRoot />;
   }
+
+  const unlockedRoot = guest ? <GuestRoot guest={guest} /> : <PhoneRoot />;
   return (
     <>
-      {lostMode ? <LostModeScreen {...lostMode} /> : <PhoneRoot />}
+      {lostMode ? <LostModeScreen {...lostMode} /> : unlockedRoot}
       <RingingOverlay />
     </>
   );

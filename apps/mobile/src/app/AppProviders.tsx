@@ -7,6 +7,7 @@ import { AppServicesContext, PlatformContext } from '../context/serviceContexts'
 import type { PlatformAdapters } from '../platform/platformAdapters';
 import type { AppServices } from '../services/appServices';
 import { createQueryClient } from '../services/cache/resourceCache';
+import { MotionProvider } from '../theme/MotionProvider';
 import { ThemeProvider } from '../theme/ThemeProvider';
 
 export interface AppProps {
@@ -28,7 +29,9 @@ export function AppProviders({
         <AppServicesContext value={services}>
           <QueryClientProvider client={signedOutQueryClient}>
             <ThemeProvider>
-              <ClockProvider>{children}</ClockProvider>
+              <MotionProvider>
+                <ClockProvider>{children}</ClockProvider>
+              </MotionProvider>
             </ThemeProvider>
           </QueryClientProvider>
         </AppServicesContext>

@@ -2,11 +2,11 @@ import { useEffect, type ReactElement } from 'react';
 
 import { AccountServicesContext, useAppServices, usePlatform } from '../context/serviceContexts';
 import { useGuest, useSessionState } from '../hooks/session/useSession';
-import { GuestNavigator } from '../navigation/GuestNavigator';
 import { SignedOutNavigator } from '../navigation/SignedOutNavigator';
 import { FailureScreen } from '../screens/FailureScreen';
 import { WatchSignInScreen } from '../screens/watch/WatchSignInScreen';
 import { AccountRoot } from './AccountRoot';
+import { GuestRoot } from './GuestRoot';
 import { ViewerProvider } from './ViewerProvider';
 
 export function SessionRoot(): ReactElement | null {
@@ -22,14 +22,6 @@ export function SessionRoot(): ReactElement | null {
     }
   }, [isLoading, screen]);
 
-  if (guest) {
-    return (
-      <ViewerProvider key="guest" viewer={guest}>
-        <GuestNavigator />
-      </ViewerProvider>
-    );
-  }
-
   switch (session.status) {
     case 'notStarted':
     case 'loading':
@@ -42,6 +34,9 @@ export function SessionRoot(): ReactElement | null {
         />
       );
     case 'signedOut':
+      if (guest) {
+        return <GuestRoot guest={guest} />;
+      }
       return deviceInfo.kind === 'watch' ? <WatchSignInScreen /> : <SignedOutNavigator />;
     case 'signedIn':
       return (

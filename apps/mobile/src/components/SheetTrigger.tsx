@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+
+import { useStateUntilBlur } from '../hooks/useStateUntilBlur';
 
 interface SheetTriggerProps {
   renderTrigger: (openSheet: () => void) => ReactElement;
@@ -7,7 +9,7 @@ interface SheetTriggerProps {
 
 /** Pairs a control with the modal sheet that it opens. */
 export function SheetTrigger({ renderTrigger, renderSheet }: SheetTriggerProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useStateUntilBlur(false);
 
   return (
     <>

@@ -6,9 +6,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePlatform } from '../context/serviceContexts';
+import { useIsMotionReduced } from '../theme/MotionProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import type { StackParams } from './routeParams';
 
@@ -18,7 +18,7 @@ export const Stack = createNativeStackNavigator<StackParams>();
 export function StackNavigator({ children }: PropsWithChildren): ReactElement {
   const { crashReporter } = usePlatform();
   const { colorScheme, colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const containerRef = useNavigationContainerRef<StackParams>();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
 
@@ -35,7 +35,12 @@ export function StackNavigator({ children }: PropsWithChildren): ReactElement {
       onStateChange={reportScreenName}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          // Maps and sliders use horizontal drags, so the back swipe starts only at the edge.
+          fullScreenGestureEnabled: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
       >
         {children}
       </Stack.Navigator>

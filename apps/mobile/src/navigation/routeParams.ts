@@ -50,6 +50,7 @@ export type StackParams = {
   Satellite: undefined;
 
   WatchMenu: undefined;
+  WatchSignOut: undefined;
   WatchList: { type: TargetType };
   WatchDetail: { type: TargetType; id: string };
 };

@@ -16,6 +16,8 @@ export function openTab(navigation: AppNavigation, tabName: TabName, targetId?: 
 }
 
 export function openNotificationLink(navigation: AppNavigation, link: NotificationLink): void {
+  navigation.navigate('Home', undefined, { pop: true });
+
   switch (link.type) {
     case 'device':
       return openTab(navigation, 'Devices', link.id);

@@ -8,6 +8,7 @@ import { Button } from '../components/ui/Button';
 import { FailureNotice } from '../components/ui/FailureNotice';
 import { TextField } from '../components/ui/TextField';
 import { CirclePicker, createCircle } from '../features/map/CirclePicker';
+import { DeleteLocationButton } from '../features/settings/DeleteLocationButton';
 import { useCurrentFix } from '../hooks/location/useCurrentFix';
 import {
   useDeleteSavedLocation,
@@ -29,14 +30,16 @@ export function EditSavedLocationScreen({
   const savedLocation = useSavedLocations().find(({ id }) => id === savedLocationId);
   const currentFix = useCurrentFix();
   const center = savedLocation ?? currentFix;
-  const [circle, setCircle] = useState(
+  const [initialCircle] = useState(
     center && createCircle(center, savedLocation?.radiusM ?? MIN_RADIUS_M),
   );
+  const [circle, setCircle] = useState(initialCircle);
   const form = useSchemaForm(savedLocationFormSchema, {
     name: isHome ? 'Home' : (savedLocation?.name ?? ''),
   });
   const saveLocation = useSaveLocation(savedLocationId);
   const deleteLocation = useDeleteSavedLocation();
+  const isEdited = form.formState.isDirty || circle !== initialCircle;
   const isFinished = saveLocation.isSuccess || deleteLocation.isSuccess;
   const submitForm = form.handleSubmit(
     ({ name }) => circle && saveLocation.mutate({ ...circle, name }),
@@ -51,7 +54,7 @@ export function EditSavedLocationScreen({
 
   const footer = (
     <>
-      <FailureNotice error={saveLocation.error ?? deleteLocation.error} />
+      <FailureNotice error={saveLocation.error} />
       <Button
         label="Save"
         isDisabled={circle === null}
@@ -59,12 +62,7 @@ export function EditSavedLocationScreen({
         onPress={submitForm}
       />
       {savedLocation && (
-        <Button
-          variant="secondary"
-          label="Delete place"
-          isPending={deleteLocation.isPending}
-          onPress={() => deleteLocation.mutate(savedLocation.id)}
-        />
+        <DeleteLocationButton savedLocation={savedLocation} deletion={deleteLocation} />
       )}
     </>
   );
@@ -88,7 +86,7 @@ export function EditSavedLocationScreen({
         />
       )}
       <CirclePicker circle={circle} onCenterChange={setCircle} onRadiusChange={setCircle} />
-      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !isFinished} />
+      <DiscardGuard hasUnsavedChanges={isEdited && !isFinished} />
     </StackScreen>
   );
 }

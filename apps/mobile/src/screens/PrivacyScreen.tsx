@@ -5,12 +5,15 @@ import { QueryFallback } from '../components/QueryFallback';
 import { StackScreen } from '../components/StackScreen';
 import { Row } from '../components/ui/Row';
 import { RowGroup } from '../components/ui/RowGroup';
-import { LeaveFamilyRow } from '../features/family/LeaveFamilyRow';
 import { SharingCard } from '../features/people/SharingCard';
+import { FAMILY_ACCESS_TEXT } from '../features/people/sharingStatus';
 import { AccessList } from '../features/privacy/AccessList';
 import { useEnqueueRequest } from '../hooks/useOutbox';
 import { useResource } from '../hooks/useResource';
 import type { ScreenProps } from '../navigation/routeParams';
+
+const STOP_ALL_EFFECT =
+  "Nobody will see where you, your devices or your items are, and you won't see where they are. To share again, you'll have to invite them.";
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
   const people = useResource('people');
@@ -18,22 +21,28 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
   const itemShares = useResource('itemShares');
   const items = useResource('items');
   const devices = useResource('devices');
-  const family = useResource('family').data?.family;
+  const family = useResource('family');
   const enqueueRequest = useEnqueueRequest();
 
   return (
     <StackScreen title="Who can see me">
       <SharingCard />
-      {people.data && geofences.data && itemShares.data && items.data && devices.data ? (
+      {people.data &&
+      family.data &&
+      geofences.data &&
+      itemShares.data &&
+      items.data &&
+      devices.data ? (
         <AccessList
           people={people.data}
+          family={family.data.family}
           geofences={geofences.data}
           itemShares={itemShares.data}
           items={items.data}
           devices={devices.data}
         />
       ) : (
-        <QueryFallback queries={[people, geofences, itemShares, items, devices]} />
+        <QueryFallback queries={[people, family, geofences, itemShares, items, devices]} />
       )}
       <RowGroup>
         <Row
@@ -41,14 +50,14 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           title="Blocked addresses"
           onPress={() => navigation.navigate('BlockedAddresses')}
         />
-        {family && <LeaveFamilyRow family={family} />}
         <DestructiveRow
           icon="hand-left-outline"
           title="Stop all sharing"
           confirmation={{
             title: 'Stop all sharing?',
-            description:
-              "Nobody, family included, will see you, your devices' locations or your items, and you won't see where they are. To share again, you'll have to invite them.",
+            description: family.data?.family
+              ? `${STOP_ALL_EFFECT} ${FAMILY_ACCESS_TEXT}`
+              : STOP_ALL_EFFECT,
             confirmLabel: 'Stop all sharing',
             mutation: enqueueRequest,
             variables: { type: 'stopAllSharing' },

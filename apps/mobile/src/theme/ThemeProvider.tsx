@@ -1,5 +1,12 @@
-import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { Appearance, AppState } from 'react-native';
 
 import { FIXED_COLORS, THEME_COLORS, type ColorName } from './tokens';
 
@@ -19,11 +26,31 @@ const DARK_THEME: Theme = {
 
 const ThemeContext = createContext(LIGHT_THEME);
 
+function getSystemTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const [theme, setTheme] = useState(getSystemTheme);
+
+  useEffect(() => {
+    // NativeWind changes its colours only while the app is active, and both must change together.
+    function updateTheme(): void {
+      if (AppState.currentState === 'active') {
+        setTheme(getSystemTheme());
+      }
+    }
+
+    const subscriptions = [
+      Appearance.addChangeListener(updateTheme),
+      AppState.addEventListener('change', updateTheme),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

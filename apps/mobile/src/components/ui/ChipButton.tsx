@@ -41,7 +41,7 @@ export function ChipButton({
       >
         {isPending && <Spinner />}
         {icon && !isPending && <Icon name={icon} size={18} color={color} />}
-        <Typography variant="detailMedium" color={color}>
+        <Typography variant="detailMedium" maxFontSizeMultiplier={1.5} color={color}>
           {label}
         </Typography>
       </View>

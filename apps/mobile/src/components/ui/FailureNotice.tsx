@@ -1,17 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../lib/errors';
 import { Notice } from './Notice';
 
 export function FailureNotice({ error }: { error: Error | null }): ReactElement | null {
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
-    }
-  }, [error]);
+  const message = error ? getErrorMessage(error) : undefined;
+  useAnnouncement(message);
 
-  return (
-    error && <Notice tone="danger" icon="alert-circle-outline" text={getErrorMessage(error)} />
+  return message === undefined ? null : (
+    <Notice tone="danger" icon="alert-circle-outline" text={message} />
   );
 }

@@ -30,7 +30,13 @@ export function ModalSheet({
   const insets = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
+  // Closing would not cancel a running request, only hide its result.
+  const isPending = contentProps.actions?.some((action) => action.isPending) ?? false;
+
   function handleCloseRequest(): void {
+    if (isPending) {
+      return;
+    }
     if (hasUnsavedChanges) {
       Keyboard.dismiss();
       setIsConfirmingDiscard(!isConfirmingDiscard);
@@ -57,6 +63,7 @@ export function ModalSheet({
             <Button
               variant="secondary"
               label={content.dismissLabel ?? 'Cancel'}
+              isDisabled={isPending}
               onPress={content.onDismissPress ?? onClose}
             />
           </View>

@@ -6,11 +6,12 @@ import {
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsMotionReduced } from '../../theme/MotionProvider';
 import { SHEET_SPRING } from '../../theme/tokens';
 import { SheetHandle } from './SheetHandle';
+import { ToastHost } from './ToastHost';
 
 const ENTRY_OFFSET = 320;
 
@@ -22,7 +23,7 @@ interface ModalSurfaceProps extends PropsWithChildren {
 /** A surface that rises over a backdrop and stays above the keyboard. */
 export function ModalSurface({ onRequestClose, children }: ModalSurfaceProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
   const swipeDown = Gesture.Fling()
     .direction(Directions.DOWN)
@@ -68,6 +69,7 @@ export function ModalSurface({ onRequestClose, children }: ModalSurfaceProps): R
             </View>
           </Animated.View>
         </KeyboardAvoidingView>
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

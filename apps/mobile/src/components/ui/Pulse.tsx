@@ -1,11 +1,12 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Animated } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useIsMotionReduced } from '../../theme/MotionProvider';
 
 const PULSE_PERIOD_MS = 1600;
 
 export function Pulse({ children }: PropsWithChildren): ReactElement {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [phase] = useState(() => new Animated.Value(0));
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import type { Tone } from './tones';
@@ -39,6 +40,7 @@ export function Row({
   onPress,
   ...accessibilityProps
 }: RowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const titleColor = tone === 'danger' ? 'danger' : 'foreground';
   const hasChevron =
     onPress && !isDisabled && trailing === undefined && titleAccessory === undefined;
@@ -48,12 +50,16 @@ export function Row({
       {icon ? <IconBadge icon={icon} tone={isDisabled ? 'neutral' : tone} /> : leading}
       <View className="min-h-[65px] flex-1 flex-row items-center gap-2.5 border-t border-divider pr-3.5">
         <View className="flex-1 py-2.5">
-          <View className="flex-row items-center gap-2.5">
+          <View
+            className={
+              isTextLarge ? 'items-start' : 'flex-row items-center justify-between gap-2.5'
+            }
+          >
             <Typography
               variant="bodyMedium"
               color={isDisabled ? 'muted' : titleColor}
-              numberOfLines={isTitleTruncated ? 1 : undefined}
-              className="flex-1"
+              numberOfLines={isTitleTruncated && !isTextLarge ? 1 : undefined}
+              className="max-w-full shrink"
             >
               {title}
             </Typography>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -15,8 +16,13 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
-    <View role="radiogroup" className="flex-row rounded-card bg-container-muted px-1">
+    <View
+      role="radiogroup"
+      className={`rounded-card bg-container-muted px-1 ${isTextLarge ? 'flex-col' : 'flex-row'}`}
+    >
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
 
@@ -25,7 +31,7 @@ export function SegmentedControl<Value extends string>({
             key={value}
             role="radio"
             aria-checked={isSelected}
-            containerStyle={{ flex: 1 }}
+            containerStyle={isTextLarge ? undefined : { flex: 1 }}
             className="min-h-12 grow py-1"
             onPress={() => onChange(value)}
           >

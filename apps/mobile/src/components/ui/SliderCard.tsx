@@ -26,7 +26,7 @@ export function SliderCard({
   return (
     <View className="rounded-card border border-divider bg-container px-4 pt-3">
       <Typography variant="bodyMedium">{title}</Typography>
-      <Typography variant="detail" color="muted" numberOfLines={1}>
+      <Typography variant="detail" color="muted" numberOfLines={2}>
         {subtitle}
       </Typography>
       <Slider

@@ -1,9 +1,11 @@
-import { countCharacters } from '@nearhand/core';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDelayedFocus } from '../../hooks/useDelayedFocus';
 import { useTheme } from '../../theme/ThemeProvider';
+import { CharacterCounter } from './CharacterCounter';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
 
@@ -30,13 +32,21 @@ export function TextField<Values extends FieldValues>({
   icon,
   characterLimit,
   className = 'font-regular text-[16px]',
+  autoFocus = false,
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values>): ReactElement {
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useDelayedFocus(autoFocus && Platform.OS === 'android');
   const text = String(field.value);
+  useAnnouncement(fieldState.error?.message);
+
+  function attachInput(input: TextInput | null): void {
+    inputRef.current = input;
+    field.ref(input);
+  }
 
   return (
     <View className="gap-1.5">
@@ -44,21 +54,15 @@ export function TextField<Values extends FieldValues>({
         <Typography variant="detailMedium" aria-hidden>
           {label}
         </Typography>
-        {characterLimit !== undefined && (
-          <Typography
-            variant="detail"
-            color={countCharacters(text.trim()) > characterLimit ? 'danger' : 'muted'}
-          >
-            {`${countCharacters(text.trim())} / ${characterLimit}`}
-          </Typography>
-        )}
+        {characterLimit !== undefined && <CharacterCounter text={text} limit={characterLimit} />}
       </View>
       <View
         className={`flex-row items-center gap-3 rounded-control border bg-container px-3.5 ${getBorderClassName(fieldState.invalid, isFocused)}`}
       >
         {icon && <Icon name={icon} color="muted" />}
         <TextInput
-          ref={field.ref}
+          ref={attachInput}
+          autoFocus={autoFocus && Platform.OS !== 'android'}
           aria-label={label}
           value={text}
           placeholderTextColor={colors.muted}

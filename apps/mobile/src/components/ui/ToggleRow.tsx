@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '../../theme/MotionProvider';
 import { PRESS_FEEDBACK_MS } from '../../theme/tokens';
 import { Row, type RowProps } from './Row';
 
@@ -16,7 +16,7 @@ interface ToggleRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 
 export function ToggleRow({ isOn, onChange, ...rowProps }: ToggleRowProps): ReactElement {
   const toValue = isOn ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(toValue));
-  const duration = useReducedMotion() ? 0 : PRESS_FEEDBACK_MS;
+  const duration = useIsMotionReduced() ? 0 : PRESS_FEEDBACK_MS;
 
   useEffect(() => {
     Animated.timing(translateX, { toValue, duration, useNativeDriver: true }).start();

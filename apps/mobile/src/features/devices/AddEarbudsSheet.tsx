@@ -15,6 +15,11 @@ export function AddEarbudsSheet({ earbuds, onClose }: AddEarbudsSheetProps): Rea
   const navigation = useAppNavigation();
   const createEarbuds = useCreateEarbuds();
 
+  function showDeviceList(): void {
+    onClose();
+    openTab(navigation, 'Devices');
+  }
+
   return (
     <TextPromptSheet
       title="Add these earbuds?"
@@ -24,10 +29,7 @@ export function AddEarbudsSheet({ earbuds, onClose }: AddEarbudsSheetProps): Rea
       submitLabel="Add earbuds"
       status={createEarbuds}
       onSubmit={(name) =>
-        createEarbuds.mutate(
-          { body: { ...earbuds, name } },
-          { onSuccess: () => openTab(navigation, 'Devices') },
-        )
+        createEarbuds.mutate({ body: { ...earbuds, name } }, { onSuccess: showDeviceList })
       }
       onClose={onClose}
     />

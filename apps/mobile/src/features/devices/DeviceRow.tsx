@@ -8,6 +8,7 @@ import { Typography } from '../../components/ui/Typography';
 import { useNowMs } from '../../context/ClockProvider';
 import { useViewer } from '../../context/serviceContexts';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { formatLocationAge, joinDetails } from '../../lib/format';
 import { LocationLine } from '../targets/LocationLine';
 import { DEVICE_ICONS } from '../targets/target';
 import { BatteryLevel } from './BatteryLevel';
@@ -38,7 +39,12 @@ export const DeviceRow = memo(function DeviceRow({
     ) : (
       <View className="flex-row flex-wrap items-center gap-x-1">
         <Typography variant="detail" color="muted">
-          {isThisDevice ? `This ${device.kind}` : 'No location'}
+          {isThisDevice
+            ? `This ${device.kind}`
+            : joinDetails(
+                'No location',
+                device.lastSeenAt && formatLocationAge(device.lastSeenAt, nowMs),
+              )}
         </Typography>
         {batteryLevel}
       </View>

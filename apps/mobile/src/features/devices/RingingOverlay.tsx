@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
 
 import { NavyScreen } from '../../components/NavyScreen';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
+import { WindowOverlay } from '../../components/WindowOverlay';
 import { usePlatform } from '../../context/serviceContexts';
 import { useIsSoundPlaying, useStopSound } from '../../hooks/devices/useThisDevice';
 import { FinderCaption } from '../finder/FinderCaption';
@@ -17,7 +17,7 @@ export function RingingOverlay(): ReactElement | null {
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => stopSound.mutate()}>
+    <WindowOverlay onRequestClose={() => stopSound.mutate()}>
       <NavyScreen>
         <SignalDisc level={3} isPulsing>
           <Icon name="volume-high" size={56} color="white" />
@@ -28,6 +28,6 @@ export function RingingOverlay(): ReactElement | null {
         />
         <Button label="Stop" icon="stop" onPress={() => stopSound.mutate()} />
       </NavyScreen>
-    </Modal>
+    </WindowOverlay>
   );
 }

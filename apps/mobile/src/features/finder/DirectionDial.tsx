@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useIsMotionReduced } from '../../theme/MotionProvider';
 import { FIXED_COLORS } from '../../theme/tokens';
 import { DialArea } from './DialArea';
 import { normalizeAngleDeg } from './direction';
@@ -20,7 +20,7 @@ interface DirectionDialProps {
 
 export function DirectionDial({ azimuthDeg, proximity }: DirectionDialProps): ReactElement {
   const diameter = useDialDiameter();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [rotation] = useState(() => new Animated.Value(azimuthDeg));
   const targetDeg = useRef(azimuthDeg);
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import * as z from 'zod';
 
-import { ModalSheet } from '../../components/ui/ModalSheet';
+import { Notice } from '../../components/ui/Notice';
 import { useLocalAuthentication } from '../../hooks/platform/useLocalAuthentication';
 import { areNamesEquivalent } from '../../lib/names';
 import { TextPromptSheet } from './TextPromptSheet';
@@ -23,35 +23,23 @@ export function IrreversibleActionSheet({
   actionLabel,
   status,
   onConfirm,
+  children,
   ...sheetProps
 }: IrreversibleActionSheetProps): ReactElement {
   const authentication = useLocalAuthentication();
-
-  if (authentication.data === 'notEnrolled') {
-    return (
-      <ModalSheet
-        title={sheetProps.title}
-        description="This device has no passcode or biometric check, so this is your last confirmation. It can't be undone."
-        error={status.error}
-        actions={[
-          {
-            label: `${actionLabel} now`,
-            variant: 'danger',
-            isPending: status.isPending,
-            onPress: onConfirm,
-          },
-        ]}
-        onClose={sheetProps.onClose}
-      />
-    );
-  }
-
+  const isLastConfirmation = authentication.data === 'notEnrolled';
   const schema = z
     .string()
     .refine(
       (text) => areNamesEquivalent(text, expectedText),
       `That doesn't match “${expectedText}”.`,
     );
+
+  function authenticateUser(): void {
+    authentication.mutate(sheetProps.title, {
+      onSuccess: (result) => result === 'success' && onConfirm(),
+    });
+  }
 
   return (
     <TextPromptSheet
@@ -63,17 +51,23 @@ export function IrreversibleActionSheet({
         autoCorrect: false,
         autoCapitalize: 'none',
       }}
-      submitLabel={actionLabel}
+      submitLabel={isLastConfirmation ? `${actionLabel} now` : actionLabel}
       submitVariant="danger"
       status={{
         isPending: status.isPending || authentication.isPending,
         error: authentication.error ?? status.error,
       }}
-      onSubmit={() =>
-        authentication.mutate(sheetProps.title, {
-          onSuccess: (result) => result === 'success' && onConfirm(),
-        })
-      }
-    />
+      onSubmit={isLastConfirmation ? onConfirm : authenticateUser}
+    >
+      {isLastConfirmation ? (
+        <Notice
+          tone="warning"
+          icon="warning-outline"
+          text="This device has no passcode or biometric check, so this is your last confirmation. It can't be undone."
+        />
+      ) : (
+        children
+      )}
+    </TextPromptSheet>
   );
 }

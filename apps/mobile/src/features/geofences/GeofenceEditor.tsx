@@ -11,7 +11,7 @@ import { useSavedLocations } from '../../hooks/location/useSavedLocations';
 import { useCreateGeofence } from '../../hooks/people/usePeopleMutations';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CirclePicker } from '../map/CirclePicker';
-import { createMapArea, listGeofenceAreas, type GeofenceArea } from './geofenceAreas';
+import { createMapArea, listGeofenceAreas, MAP_AREA_KEY, type GeofenceArea } from './geofenceAreas';
 
 export function GeofenceEditor({ person }: { person: Person }): ReactElement {
   const navigation = useAppNavigation();
@@ -61,7 +61,7 @@ export function GeofenceEditor({ person }: { person: Person }): ReactElement {
           className="-mx-4"
           contentContainerClassName="gap-1.5 px-4"
         >
-          {areas.map((option) => (
+          {(area?.key === MAP_AREA_KEY ? [area, ...areas] : areas).map((option) => (
             <ChipButton
               key={option.key}
               label={option.label}

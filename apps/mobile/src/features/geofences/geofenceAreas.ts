@@ -3,6 +3,8 @@ import type { Circle, Person, SavedLocation } from '@nearhand/core';
 import { HOME_LOCATION_ID } from '../../lib/savedLocations';
 import { createCircle } from '../map/CirclePicker';
 
+export const MAP_AREA_KEY = 'map';
+
 export interface GeofenceArea {
   key: string;
   label: string;
@@ -12,7 +14,7 @@ export interface GeofenceArea {
 }
 
 export function createMapArea(circle: Circle): GeofenceArea {
-  return { key: 'map', label: 'Point on the map', name: null, circle };
+  return { key: MAP_AREA_KEY, label: 'Point on the map', name: null, circle };
 }
 
 /** Lists the ready-made places for a geofence on `person`, the likeliest first. */

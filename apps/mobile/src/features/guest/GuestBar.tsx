@@ -28,10 +28,12 @@ export function GuestBar(): ReactElement | null {
         <View className="flex-1">
           <Typography
             variant="detailMedium"
+            maxFontSizeMultiplier={1.3}
             numberOfLines={1}
           >{`Guest: ${guest.email}`}</Typography>
           <Typography
             variant="caption"
+            maxFontSizeMultiplier={1.3}
             color="muted"
           >{`Signs out in ${formatDuration(Math.min(guest.expiresAtMs - nowMs, GUEST_SESSION_TTL_MS))}`}</Typography>
         </View>

@@ -11,18 +11,18 @@ import {
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SheetHandle } from '../../components/ui/SheetHandle';
-import { RADII, SHEET_SPRING } from '../../theme/tokens';
-import { useTheme } from '../../theme/ThemeProvider';
+import { useIsMotionReduced } from '../../theme/MotionProvider';
+import { SHEET_SPRING } from '../../theme/tokens';
 import { TargetMap, type TargetMapProps } from '../map/TargetMap';
+import { SheetBackground } from './SheetBackground';
+import { SHEET_INDEXES, SheetToggle } from './SheetToggle';
 import { useTabBarHeight } from './useTabBarHeight';
 
-const COLLAPSED_INDEX = 0;
-const MIDDLE_INDEX = 1;
 // A pin stands above its coordinates, so the camera centres them lower.
 const PIN_HEADROOM = 36;
 const TITLE_HEIGHT = 66;
 const MIN_LIST_HEIGHT = 400;
+const NO_ANIMATION = { duration: 0 };
 
 interface MapSheetLayoutProps extends PropsWithChildren<
   Omit<TargetMapProps, 'padding' | 'viewport'>
@@ -37,11 +37,11 @@ export function MapSheetLayout({
   children,
   ...mapProps
 }: MapSheetLayoutProps): ReactElement {
-  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { width, height } = useSafeAreaFrame();
+  const isMotionReduced = useIsMotionReduced();
   const sheetRef = useRef<BottomSheet>(null);
-  const [sheetIndex, setSheetIndex] = useState(MIDDLE_INDEX);
+  const [sheetIndex, setSheetIndex] = useState(SHEET_INDEXES.middle);
 
   const collapsedHeight = useTabBarHeight() + TITLE_HEIGHT;
   const middleHeight = Math.round(
@@ -51,11 +51,11 @@ export function MapSheetLayout({
     () => [collapsedHeight, middleHeight, '100%'],
     [collapsedHeight, middleHeight],
   );
-  const bottom = sheetIndex === COLLAPSED_INDEX ? collapsedHeight : middleHeight;
+  const bottom = sheetIndex === SHEET_INDEXES.collapsed ? collapsedHeight : middleHeight;
   const padding = useMemo(() => ({ top: top + PIN_HEADROOM, bottom }), [top, bottom]);
 
   useEffect(
-    () => sheetRef.current?.snapToIndex(MIDDLE_INDEX),
+    () => sheetRef.current?.snapToIndex(SHEET_INDEXES.middle),
     [mapProps.listKey, mapProps.selectedId],
   );
 
@@ -68,22 +68,18 @@ export function MapSheetLayout({
       />
       <BottomSheet
         ref={sheetRef}
-        index={MIDDLE_INDEX}
+        index={SHEET_INDEXES.middle}
         snapPoints={snapPoints}
         topInset={top + 4}
         enableDynamicSizing={false}
         animateOnMount={false}
-        animationConfigs={SHEET_SPRING}
+        animationConfigs={isMotionReduced ? NO_ANIMATION : SHEET_SPRING}
         // By default the sheet is one accessibility element, which hides its content from VoiceOver.
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        handleComponent={SheetHandle}
-        backgroundStyle={{
-          backgroundColor: colors.background,
-          borderRadius: RADII.sheet,
-          boxShadow: '0px -2px 12px rgba(11, 18, 32, 0.12)',
-        }}
+        handleComponent={SheetToggle}
+        backgroundComponent={SheetBackground}
         onChange={setSheetIndex}
       >
         {children}

@@ -12,8 +12,10 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 export function ShareItemForm({ itemId }: { itemId: string }): ReactElement {
   const form = useSchemaForm(emailBodySchema, { email: '' });
   const createItemShare = useCreateItemShare();
-  const submitForm = form.handleSubmit((body) =>
-    createItemShare.mutate({ params: { id: itemId }, body }, { onSuccess: () => form.reset() }),
+  const submitForm = form.handleSubmit(
+    (body) =>
+      !createItemShare.isPending &&
+      createItemShare.mutate({ params: { id: itemId }, body }, { onSuccess: () => form.reset() }),
   );
 
   return (

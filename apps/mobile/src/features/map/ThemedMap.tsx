@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePlatform } from '../../context/serviceContexts';
 import type { MapViewProps } from '../../platform/map';
+import { useIsMotionReduced } from '../../theme/MotionProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const NO_PADDING = { top: 0, bottom: 0 };
@@ -13,7 +13,7 @@ type ThemedMapProps = Pick<MapViewProps, 'camera' | 'markers'> & Partial<MapView
 export function ThemedMap(mapProps: ThemedMapProps): ReactElement {
   const { MapView } = usePlatform();
   const { colorScheme } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   return (
     <MapView

@@ -1,11 +1,12 @@
 import type { LocationShare } from '@nearhand/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ChipButton } from '../../components/ui/ChipButton';
 import { showErrorToast } from '../../components/ui/toasts';
 import { useDeleteLocationShare } from '../../hooks/people/usePeopleMutations';
 import { usePendingShares } from '../../hooks/people/useSharingState';
 import { useResource } from '../../hooks/useResource';
+import { useStateUntilBlur } from '../../hooks/useStateUntilBlur';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ListBanner } from '../targets/ListBanner';
 import { InvitationSheet } from './InvitationSheet';
@@ -16,7 +17,7 @@ export function InvitationBanners(): ReactElement {
   const familyInvitations = useResource('family').data?.invitations ?? [];
   const cancellation = useDeleteLocationShare();
   // The sheet outlives its invitation, which leaves the list as soon as it is accepted.
-  const [openShare, setOpenShare] = useState<LocationShare | null>(null);
+  const [openShare, setOpenShare] = useStateUntilBlur<LocationShare | null>(null);
 
   return (
     <>

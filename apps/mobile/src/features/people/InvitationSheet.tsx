@@ -9,7 +9,7 @@ import {
 } from '../../hooks/people/usePeopleMutations';
 import { useResource } from '../../hooks/useResource';
 import { formatTime } from '../../lib/format';
-import { ShareBackSheet } from './ShareBackSheet';
+import { useShareBackSheet } from './useShareBackSheet';
 
 interface InvitationSheetProps {
   share: LocationShare;
@@ -24,12 +24,14 @@ export function InvitationSheet({ share, onClose }: InvitationSheetProps): React
   const isSharingBack = useResource('people').data?.some(
     ({ userId, outgoingShare }) => userId === share.fromUserId && outgoingShare,
   );
+  const shareBackSheetProps = useShareBackSheet(
+    { displayName: share.fromName, email: share.fromEmail },
+    onClose,
+  );
   const params = { id: share.id };
 
   if (acceptance.isSuccess && !isSharingBack) {
-    return (
-      <ShareBackSheet displayName={share.fromName} email={share.fromEmail} onClose={onClose} />
-    );
+    return <ModalSheet {...shareBackSheetProps} />;
   }
 
   const period = share.until === null ? '' : ` until ${formatTime(share.until)}`;

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useResource } from '../../hooks/useResource';
+import { useStateUntilBlur } from '../../hooks/useStateUntilBlur';
 import { EMPTY_TAB_TITLES } from '../home/tabs';
 import { SatelliteOffer } from '../satellite/SatelliteOffer';
 import { TargetList } from '../targets/TargetList';
@@ -12,7 +13,7 @@ import { SharingCard } from './SharingCard';
 
 export function PeopleList({ onSelect }: { onSelect: (userId: string) => void }): ReactElement {
   const query = useResource('people');
-  const [isAddingPerson, setIsAddingPerson] = useState(false);
+  const [isAddingPerson, setIsAddingPerson] = useStateUntilBlur(false);
 
   return (
     <>

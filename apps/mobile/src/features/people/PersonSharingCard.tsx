@@ -22,7 +22,7 @@ export function PersonSharingCard({ person }: { person: Person }): ReactElement 
           title="Share back"
           subtitle={isInvited ? 'Waiting for them to accept' : 'Let them see your location'}
           isDisabled={isInvited}
-          renderSheet={(closeSheet) => <ShareBackSheet {...person} onClose={closeSheet} />}
+          renderSheet={(closeSheet) => <ShareBackSheet person={person} onClose={closeSheet} />}
         />
       )}
       <DestructiveRow

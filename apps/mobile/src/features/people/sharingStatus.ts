@@ -40,3 +40,6 @@ export function describeHiddenLocation({ incomingShare }: Person): string {
 }
 
 export const STOP_PENDING_TEXT = 'Stopping. Not sent yet.';
+
+export const FAMILY_ACCESS_TEXT =
+  'Until you leave the family, its members can ring your devices and mark them as lost.';

@@ -1,4 +1,11 @@
-import type { Device, Geofence, Item, OutgoingItemShare, Person } from '@nearhand/core';
+import type {
+  Device,
+  FamilyGroup,
+  Geofence,
+  Item,
+  OutgoingItemShare,
+  Person,
+} from '@nearhand/core';
 import type { ReactElement } from 'react';
 
 import { RevocableRow } from '../../components/RevocableRow';
@@ -11,10 +18,12 @@ import { useRemoveDeviceConfirmation } from '../devices/useRemoveDeviceConfirmat
 import { GeofenceRow } from '../geofences/GeofenceRow';
 import { ItemShareRow } from '../items/ItemShareRow';
 import { DEVICE_ICONS } from '../targets/target';
+import { FamilyAccessGroup } from './FamilyAccessGroup';
 import { ViewerRow } from './ViewerRow';
 
 interface AccessListProps {
   people: Person[];
+  family: FamilyGroup | null;
   geofences: Geofence[];
   itemShares: OutgoingItemShare[];
   items: Item[];
@@ -24,6 +33,7 @@ interface AccessListProps {
 /** Every way in which the user's location can reach someone, each with a way to end it. */
 export function AccessList({
   people,
+  family,
   geofences,
   itemShares,
   items,
@@ -44,6 +54,7 @@ export function AccessList({
           ))}
         </RowGroup>
       )}
+      {family && <FamilyAccessGroup family={family} />}
       {geofencesOnUser.length > 0 && (
         <RowGroup title="Alerts about you">
           {geofencesOnUser.map((geofence) => (

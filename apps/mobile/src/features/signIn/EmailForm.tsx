@@ -1,5 +1,6 @@
 import { emailBodySchema } from '@nearhand/core';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { FailureNotice } from '../../components/ui/FailureNotice';
@@ -13,11 +14,15 @@ export function EmailForm({ isGuest }: { isGuest: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const form = useSchemaForm(emailBodySchema, { email: '' });
   const requestCode = useRequestCode();
-  const submitForm = form.handleSubmit(({ email }) =>
-    requestCode.mutate(email, {
-      onSuccess: () => navigation.navigate('VerifyCode', { email, isGuest }),
-    }),
-  );
+  const submitForm = form.handleSubmit(({ email }) => {
+    // The code screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    if (!requestCode.isPending) {
+      requestCode.mutate(email, {
+        onSuccess: () => navigation.navigate('VerifyCode', { email, isGuest }),
+      });
+    }
+  });
 
   return (
     <>

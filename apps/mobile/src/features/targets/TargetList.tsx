@@ -18,9 +18,8 @@ interface TargetListProps<Value> {
   query: QueryStatus & { data: unknown };
   sections: ListSection<Value>[];
   emptyMessage: MessageViewProps;
-  /** Cards above and below the rows. */
+  /** Cards above the rows. */
   header?: ReactNode;
-  footer?: ReactNode;
   getKey: (value: Value) => string;
   renderRow: (value: Value) => ReactElement;
 }
@@ -33,7 +32,6 @@ export function TargetList<Value>({
   sections,
   emptyMessage,
   header,
-  footer,
   getKey,
   renderRow,
 }: TargetListProps<Value>): ReactElement {
@@ -70,7 +68,6 @@ export function TargetList<Value>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: tabBarHeight + 16 }}
         ListHeaderComponent={<>{header}</>}
-        ListFooterComponent={<>{footer}</>}
         ListEmptyComponent={
           <View className="pt-2">
             {query.data ? <MessageView {...emptyMessage} /> : <QueryFallback queries={[query]} />}

@@ -27,7 +27,7 @@ export function WatchPrompt({
 }: WatchPromptProps): ReactElement {
   const form = useSchemaForm(z.object({ text: schema }), { text: '' });
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
-  const submitForm = form.handleSubmit(({ text }) => mutation.mutate(text));
+  const submitForm = form.handleSubmit(({ text }) => !mutation.isPending && mutation.mutate(text));
   const errorMessage =
     fieldState.error?.message ?? (mutation.error && getErrorMessage(mutation.error));
 

@@ -5,14 +5,11 @@ import { WatchButton } from '../../features/watch/WatchButton';
 import { WatchPage } from '../../features/watch/WatchPage';
 import { WatchText } from '../../features/watch/WatchText';
 import { usePermissions, useResolvePermission } from '../../hooks/platform/usePermissions';
-import { useSignOut } from '../../hooks/session/useSession';
-import { getErrorMessage } from '../../lib/errors';
 import type { ScreenProps } from '../../navigation/routeParams';
 
 export function WatchMenuScreen({ navigation }: ScreenProps<'WatchMenu'>): ReactElement {
   const permissions = usePermissions();
   const resolvePermission = useResolvePermission();
-  const signOut = useSignOut();
   const missingPermission = (['location', 'backgroundLocation'] as const).find(
     (name) => permissions[name] !== 'granted',
   );
@@ -40,10 +37,8 @@ export function WatchMenuScreen({ navigation }: ScreenProps<'WatchMenu'>): React
       <WatchButton
         icon="log-out-outline"
         label="Sign out"
-        isPending={signOut.isPending}
-        onPress={() => signOut.mutate()}
+        onPress={() => navigation.navigate('WatchSignOut')}
       />
-      {signOut.error && <WatchText isWarning text={getErrorMessage(signOut.error)} />}
     </WatchPage>
   );
 }

@@ -2,6 +2,8 @@ import { createApiClient } from '@nearhand/client';
 import { GUEST_SESSION_TTL_MS, routes, type User } from '@nearhand/core';
 import { createStore } from 'zustand/vanilla';
 
+import { createEmitter } from '../../lib/emitter';
+import type { Unsubscribe } from '../../platform/subscription';
 import { createResourceCache } from '../cache/resourceCache';
 import { isDeviceLocked } from '../device/deviceState';
 import type { PositionState } from '../location/positionTracker';
@@ -26,6 +28,8 @@ export interface GuestService {
   store: ReadonlyStore<{ guest: GuestServices | null }>;
   signIn: (email: string, code: string) => Promise<void>;
   signOut: () => void;
+  /** Fires just before an expired session is removed, with whatever its outbox still holds. */
+  watchExpiry: (listener: (guest: GuestServices) => void) => Unsubscribe;
 }
 
 function startGuestServices(
@@ -76,10 +80,12 @@ async function revokeSession({ api, outbox, scope }: GuestServices): Promise<voi
 
 export function createGuestService(context: AppContext, session: SessionService): GuestService {
   const store = createStore<{ guest: GuestServices | null }>(() => ({ guest: null }));
+  const expiries = createEmitter<GuestServices>();
 
   function handleExpiry(guest: GuestServices): void {
     guest.scope.dispose();
     if (store.getState().guest === guest) {
+      expiries.emit(guest);
       store.setState({ guest: null });
     }
   }
@@ -114,5 +120,5 @@ export function createGuestService(context: AppContext, session: SessionService)
     }
   }
 
-  return { store, signIn, signOut };
+  return { store, signIn, signOut, watchExpiry: expiries.subscribe };
 }

@@ -1,7 +1,8 @@
 import { createApiClient } from '@nearhand/client';
-import { routes } from '@nearhand/core';
+import { routes, type User } from '@nearhand/core';
 
 import type { AccountServices } from '../accountServices';
+import { queryKeys } from '../cache/queryKeys';
 import { deviceStateSchema } from '../device/deviceState';
 import { sendCommand } from '../outbox/sendCommand';
 import type { AppContext } from '../serviceContext';
@@ -30,7 +31,7 @@ async function verifyCode(
   { adapters, transport }: AppContext,
   email: string,
   code: string,
-): Promise<Credentials> {
+): Promise<{ credentials: Credentials; user: User }> {
   const body = { email, code, device: await getDeviceRegistration(adapters) };
   const { token, user, deviceId } = await createApiClient(transport).request(routes.verifyCode, {
     body,
@@ -39,7 +40,7 @@ async function verifyCode(
     throw new Error('POST /auth/verify returned no deviceId for a request with a device.');
   }
 
-  return { token, deviceId, userId: user.id, email: user.email };
+  return { user, credentials: { token, deviceId, userId: user.id, email: user.email } };
 }
 
 async function restoreSession(
@@ -78,12 +79,14 @@ export function createSessionService(context: AppContext): SessionService {
     signIn: async (email, code) => {
       // An account must not inherit the data of an earlier one whose removal failed.
       await createSessionStorage(adapters).removeAll();
-      const credentials = await verifyCode(context, email, code);
+      const { credentials, user } = await verifyCode(context, email, code);
       await writeCredentials(adapters, credentials);
-      await lifecycle.startSession(credentials);
+      const { cache } = await lifecycle.startSession(credentials);
+      // The first screen depends on `isProfileComplete`, and must not wait for another request.
+      cache.queryClient.setQueryData(queryKeys.getResourceKey('user'), user);
     },
     endLostMode: async (account, code) => {
-      const credentials = await verifyCode(context, account.email, code);
+      const { credentials } = await verifyCode(context, account.email, code);
       await writeCredentials(adapters, credentials);
       const { deviceId, outbox } = await lifecycle.startSession(credentials);
       await sendCommand(outbox, { targetId: deviceId, type: 'lost', lostMode: { enabled: false } });
