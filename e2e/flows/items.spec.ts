@@ -133,7 +133,7 @@ test('acceptance check 8: a passing phone moves the pin of a distant item', asyn
     peripherals: [createFakeTag('TAG-001', { position })],
   });
 
-  await expect(getButton(page, 'Keys')).toContainText(/Network.*1\.2 km/);
+  await expect(getButton(page, 'Keys')).toContainText(/1\.2 km.*Network/);
 });
 
 test("an item's history is decrypted across pages", async ({ createAccount, openPhone }) => {
