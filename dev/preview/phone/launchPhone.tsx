@@ -8,7 +8,7 @@ import { createAppServices } from '../../../apps/mobile/src/services/appServices
 import { createFakePhone } from '../../fakes/fakePhone';
 import { PreviewMapView } from '../map/PreviewMapView';
 import { StreetsUrlContext } from '../map/streetsUrlContext';
-import { runAcceleratedWalk } from './acceleratedWalk';
+import { createPageClockTransport, runAcceleratedWalk } from './acceleratedWalk';
 import { createBrowserStorage } from './browserStorage';
 import { ControlsContext } from './controlsContext';
 import { FakeCodeScanner } from './FakeCodeScanner';
@@ -25,9 +25,10 @@ function preparePage(): void {
 /** The counterpart of apps/mobile/index.tsx: starts the real app on a fake phone. */
 export function launchPhone(options: LaunchOptions): void {
   const { storageNamespace, storageSnapshot, recoveryKey, acceleratedWalk } = options;
+  const transport = createTransport(options.apiUrl);
   const phone = createFakePhone({
     ...options,
-    transport: createTransport(options.apiUrl),
+    transport: acceleratedWalk ? createPageClockTransport(transport) : transport,
     storage: createBrowserStorage(`${storageNamespace}/plain`, storageSnapshot?.storage),
     secureStorage: createBrowserStorage(
       `${storageNamespace}/secure`,
