@@ -15,8 +15,8 @@ export interface Inbox {
   takeCode: (email: string) => string;
   /** Lists the newest remaining code of each address, oldest first. */
   listCodes: () => PanelStatus['codes'];
-  /** Returns the HTML of the newest message to `email`. */
-  getLatestHtml: (email: string) => string | undefined;
+  /** Returns the address of a page that shows only the newest message. */
+  getLatestMessageUrl: () => string;
   close: () => Promise<void>;
 }
 
@@ -30,13 +30,14 @@ export async function startInbox(webPort: number): Promise<Inbox> {
     silent: true,
   });
   const { smtp, api } = await mailDev.start();
+  const webUrl = getLoopbackUrl(api?.getAddress()?.port ?? webPort);
   const codes = new Map<string, string>();
-  const htmlBodies = new Map<string, string | undefined>();
+  let latestMessageId = '';
 
-  smtp.on('new', ({ to, text = '', html }: Email) => {
+  smtp.on('new', ({ id, to, text = '' }: Email) => {
+    latestMessageId = id;
     const code = CODE_PATTERN.exec(text)?.[0];
     for (const { address } of to) {
-      htmlBodies.set(address, html);
       // Deleting first moves the address to the end of the map's order.
       codes.delete(address);
       if (code !== undefined) {
@@ -47,7 +48,7 @@ export async function startInbox(webPort: number): Promise<Inbox> {
 
   return {
     smtpUrl: `smtp://${LOOPBACK_HOST}:${smtp.getPort()}`,
-    webUrl: getLoopbackUrl(api?.getAddress()?.port ?? webPort),
+    webUrl,
     takeCode: (email) => {
       const code = codes.get(email);
       if (code === undefined) {
@@ -58,7 +59,7 @@ export async function startInbox(webPort: number): Promise<Inbox> {
       return code;
     },
     listCodes: () => Array.from(codes, ([email, code]) => ({ email, code })),
-    getLatestHtml: (email) => htmlBodies.get(email),
+    getLatestMessageUrl: () => `${webUrl}/api/email/${latestMessageId}/html`,
     close: () => mailDev.stop(),
   };
 }
