@@ -14,15 +14,23 @@ export interface FakePush extends PushSender {
   listPushes: (userId: string) => RecordedPush[];
 }
 
+function createRecordingSender(pushes: RecordedPush[], nextSender?: PushSender): PushSender {
+  return {
+    send: async (userId, title, body, link) => {
+      await nextSender?.send(userId, title, body, link);
+      pushes.push({ userId, title, body, link });
+    },
+    joinTransaction: (db, eventBus) =>
+      createRecordingSender(pushes, nextSender?.joinTransaction(db, eventBus)),
+  };
+}
+
 /** Records each push in memory, and passes it on to `nextSender` if there is one. */
 export function createFakePush(nextSender?: PushSender): FakePush {
   const pushes: RecordedPush[] = [];
 
   return {
-    send: async (userId, title, body, link) => {
-      pushes.push({ userId, title, body, link });
-      await nextSender?.send(userId, title, body, link);
-    },
+    ...createRecordingSender(pushes, nextSender),
     listPushes: (userId) => pushes.filter((push) => push.userId === userId),
   };
 }

@@ -1,9 +1,11 @@
 import type { Transaction } from 'kysely';
+import pRetry from 'p-retry';
 import type { Logger } from 'pino';
 
 import type { Clock } from './clock';
 import type { AppConfig } from './config';
 import type { Database, Db } from './db/database';
+import { isDeadlock } from './db/databaseErrors';
 import type { Tables } from './db/tables';
 import type { Mailer } from './mailer';
 import { createSessionLoader, type SessionLoader } from './modules/auth/sessionRepository';
@@ -11,6 +13,8 @@ import { createDeviceLoader, type DeviceLoader } from './modules/devices/deviceL
 import type { PushSender } from './modules/notifications/pushSender';
 import { createUploadWriter, type UploadWriter } from './modules/reports/uploadRepository';
 import type { BusMessage, EventBus } from './realtime/eventBus';
+
+const MAX_DEADLOCK_RETRIES = 2;
 
 export interface AppDependencies {
   database: Database;
@@ -37,6 +41,8 @@ export interface TransactionContext extends AppContext {
   db: Transaction<Tables>;
 }
 
+type TransactionOperation<Result> = (context: TransactionContext) => Promise<Result>;
+
 export function createAppContext({ database, ...dependencies }: AppDependencies): AppContext {
   const { clock } = dependencies;
 
@@ -51,28 +57,35 @@ export function createAppContext({ database, ...dependencies }: AppDependencies)
   };
 }
 
-/** The events and pushes of `operation` are sent after the commit, and dropped on a rollback. */
-export async function runInTransaction<Result>(
+async function attemptTransaction<Result>(
   context: AppContext,
-  operation: (context: TransactionContext) => Promise<Result>,
+  operation: TransactionOperation<Result>,
 ): Promise<Result> {
   const messages: BusMessage[] = [];
-  const pushes: Parameters<PushSender['send']>[] = [];
   const eventBus: EventBus = { ...context.eventBus, publish: (message) => messages.push(message) };
-  const pushSender: PushSender = {
-    send: (...push) => {
-      pushes.push(push);
-      return Promise.resolve();
-    },
-  };
 
-  const result = await context.db
-    .transaction()
-    .execute((db) => operation({ ...context, db, eventBus, pushSender }));
+  const result = await context.db.transaction().execute((db) => {
+    const pushSender = context.pushSender.joinTransaction(db, eventBus);
+    return operation({ ...context, db, eventBus, pushSender });
+  });
 
   for (const message of messages) {
     context.eventBus.publish(message);
   }
-  await Promise.all(pushes.map((push) => context.pushSender.send(...push)));
   return result;
+}
+
+/**
+ * The pushes of `operation` commit with its changes, and its events are sent after the commit.
+ * It must have no other effect, because it runs again after a deadlock with another user's request.
+ */
+export function runInTransaction<Result>(
+  context: AppContext,
+  operation: TransactionOperation<Result>,
+): Promise<Result> {
+  return pRetry(() => attemptTransaction(context, operation), {
+    retries: MAX_DEADLOCK_RETRIES,
+    minTimeout: 0,
+    shouldRetry: ({ error }) => isDeadlock(error),
+  });
 }

@@ -1,14 +1,14 @@
 import type { TestServer } from './testServer';
 
 /** Returns every row of every table as JSON text, by table name. */
-export async function dumpTables({ database }: TestServer) {
-  const { rows: tables } = await database.batchPool.query(
+export async function dumpTables({ runSql }: TestServer) {
+  const { rows: tables } = await runSql(
     "select tablename from pg_tables where schemaname = 'public' order by tablename",
   );
 
   const dump: Record<string, string> = {};
   for (const { tablename } of tables) {
-    const { rows } = await database.batchPool.query(`select * from ${tablename}`);
+    const { rows } = await runSql(`select * from ${tablename}`);
     dump[tablename] = JSON.stringify(rows);
   }
   return dump;

@@ -42,6 +42,7 @@ export async function startTestServer(
     clock,
     mailer,
     logLines,
+    runSql: (text: string, values?: unknown[]) => database.batchPool.query(text, values),
     getLatestCode: mailer.getLatestCode,
     listPushes: pushSender.listPushes,
     listPushTitles: (userId: string) => pushSender.listPushes(userId).map((push) => push.title),

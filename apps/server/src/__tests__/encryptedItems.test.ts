@@ -115,17 +115,15 @@ it('keeps coordinates, private keys and the reporter out of the database and the
 });
 
 it('has no column that could take the coordinates of an item', async () => {
-  await expect(
-    server.database.batchPool.query('update item_reports set lat = 48.1'),
-  ).rejects.toThrow('does not exist');
+  await expect(server.runSql('update item_reports set lat = 48.1')).rejects.toThrow(
+    'does not exist',
+  );
 });
 
 it('refuses readable text as the blob of an item report', async () => {
   await runItemFlow();
 
-  const update = server.database.batchPool.query(
-    "update item_reports set encrypted_blob = '48.1,11.5'",
-  );
+  const update = server.runSql("update item_reports set encrypted_blob = '48.1,11.5'");
 
   await expect(update).rejects.toThrow('violates check constraint');
 });

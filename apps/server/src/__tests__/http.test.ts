@@ -131,3 +131,16 @@ it.each([`/network/keys/${'0'.repeat(32)}`, '/finder/TAG-001'])(
     ]);
   },
 );
+
+it("shows a finder's browser the rate limit as a page", async () => {
+  const browser = createHttpClient(server.url, {
+    accept: 'text/html',
+    'x-forwarded-for': '127.0.0.2',
+  });
+  await runConcurrently(REQUEST_LIMIT, () => browser.get('/finder/TAG-001'));
+
+  expect(await browser.get('/finder/TAG-001')).toMatchObject({
+    status: 429,
+    body: expect.stringContaining('>Too many requests. Try again in a minute.<'),
+  });
+});

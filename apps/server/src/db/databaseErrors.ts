@@ -3,6 +3,7 @@ import pg from 'pg';
 
 // SQLSTATE classes: connection, transaction rollback, resources, operator intervention.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+const DEADLOCK_DETECTED = '40P01';
 const FOREIGN_KEY_VIOLATION = '23503';
 
 // pg gives its own connection errors no code.
@@ -16,6 +17,10 @@ export function isDatabaseUnavailable(error: Error): boolean {
 
   const isSocketError = 'syscall' in error || error instanceof AggregateError;
   return isSocketError || CONNECTION_ERROR_PATTERN.test(error.message);
+}
+
+export function isDeadlock(error: Error): boolean {
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
 }
 
 /** True when a concurrent request deleted a row after this request had checked it. */

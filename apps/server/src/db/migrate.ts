@@ -8,6 +8,7 @@ import { DEVICES_SQL } from './migrations/002-devices';
 import { ITEMS_SQL } from './migrations/003-items';
 import { COMMANDS_SQL } from './migrations/004-commands';
 import { PEOPLE_SQL } from './migrations/005-people';
+import { FOUND_ALERT_TIME_SQL } from './migrations/006-found-alert-time';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const MIGRATION_SCRIPTS: Record<string, string> = {
@@ -16,6 +17,7 @@ export const MIGRATION_SCRIPTS: Record<string, string> = {
   '003-items': ITEMS_SQL,
   '004-commands': COMMANDS_SQL,
   '005-people': PEOPLE_SQL,
+  '006-found-alert-time': FOUND_ALERT_TIME_SQL,
 };
 
 function getMigrations(): Promise<Record<string, Migration>> {

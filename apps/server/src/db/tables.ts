@@ -168,7 +168,7 @@ export interface Tables {
   itemReports: ItemReportsTable;
   keyRequests: KeyRequestsTable;
   commands: CommandsTable;
-  foundAlerts: TargetColumns & { userId: string };
+  foundAlerts: TargetColumns & { userId: string; createdAt: string };
   familyGroups: IdColumn & { organiserId: string };
   familyInvitations: FamilyInvitationsTable;
   locationShares: LocationSharesTable;

@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 
-import { MAX_BODY_BYTES, SECOND_MS } from '@nearhand/core';
+import { MAX_BODY_BYTES, SECOND_MS, type ErrorResponse } from '@nearhand/core';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isConcurrentDeletion, isDatabaseUnavailable } from '../db/databaseErrors';
@@ -38,11 +38,12 @@ function convertError(error: FastifyError): HttpError {
   return new HttpError(500, 'internal_error', 'Something went wrong. Try again in a moment.');
 }
 
-export function handleError(
+/** Logs `error`, sets the status and headers of `reply`, and returns the body. */
+export function prepareErrorReply(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): void {
+): ErrorResponse {
   const { statusCode, code, message, retryAfterMs } = convertError(error);
 
   // The route pattern is logged instead of the URL, which can hold a serial or an id.
@@ -56,7 +57,16 @@ export function handleError(
   if (retryAfterMs !== undefined) {
     reply.header('retry-after', Math.ceil(retryAfterMs / SECOND_MS));
   }
-  reply.code(statusCode).send({ code, message });
+  reply.code(statusCode);
+  return { code, message };
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  reply.send(prepareErrorReply(error, request, reply));
 }
 
 /** Answers a request that Node's HTTP parser rejected, for which Fastify has no reply object. */

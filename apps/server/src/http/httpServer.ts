@@ -9,6 +9,7 @@ import { HttpError } from './httpError';
 
 // Fits the longest percent-encoded serial.
 const MAX_PARAM_LENGTH = 8192;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** Fastify rejects an empty body with a content type, which clients send when they have no data. */
 function acceptEmptyBodies(app: FastifyInstance): void {
@@ -37,6 +38,18 @@ function setSchemaCompilers(app: FastifyInstance): void {
   });
 }
 
+/** Node closes only the connections that are idle when shutdown starts, and waits for the rest. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  app.addHook('preClose', (done) => {
+    const timer = setInterval(
+      () => app.server.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    ).unref();
+    app.server.once('close', () => clearInterval(timer));
+    done();
+  });
+}
+
 export function createHttpServer({ config, logger }: AppContext): FastifyInstance {
   const loggerInstance: FastifyBaseLogger = logger;
   const app = fastify({
@@ -55,6 +68,7 @@ export function createHttpServer({ config, logger }: AppContext): FastifyInstanc
 
   acceptEmptyBodies(app);
   setSchemaCompilers(app);
+  closeConnectionsOnShutdown(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'route_not_found', "This Nearhand server doesn't support that.");

@@ -6,6 +6,7 @@ import type * as z from 'zod';
 import type { RateLimits } from '../config';
 import { runInTransaction, type AppContext, type TransactionContext } from '../context';
 import type { Session } from '../modules/auth/sessionRepository';
+import { lockUser } from '../modules/users/userRepository';
 import { authenticateRequest } from './authentication';
 import { createRateLimitError } from './httpError';
 
@@ -44,7 +45,10 @@ type AddRoute<Context> = <Params, Query, Body, Response>(
 /** Registers routes of the contract, with their authentication and validation. */
 export interface Router {
   add: AddRoute<AppContext>;
-  /** Runs the whole handler in one transaction, so an error changes nothing. */
+  /**
+   * Runs the whole handler in one transaction, so an error changes nothing. It first locks the
+   * caller's user, so their requests run one at a time and cannot race past a limit.
+   */
   addTransactional: AddRoute<TransactionContext>;
 }
 
@@ -83,7 +87,10 @@ export function createRouter(app: FastifyInstance, context: AppContext): Router 
     add(
       route,
       (_context, request) =>
-        runInTransaction(context, (transactionContext) => handler(transactionContext, request)),
+        runInTransaction(context, async (transactionContext) => {
+          await lockUser(transactionContext.db, request.session.userId);
+          return handler(transactionContext, request);
+        }),
       options,
     );
   };

@@ -31,6 +31,7 @@ export interface ClusterRelay {
   close: () => Promise<void>;
 }
 
+// Not validated, because only another process of this server can send these.
 const parseMessages: (json: string) => BusMessage[] = JSON.parse;
 
 function serializeMessages(messages: BusMessage[]): string | Buffer {

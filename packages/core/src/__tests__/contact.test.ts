@@ -12,6 +12,7 @@ it.each([
   ['415.555.0142', 'US', 'tel:+14155550142'],
   ['020 7946 0958', 'GB', 'tel:+442079460958'],
   ['0044 20 7946 0958', 'DE', 'tel:+442079460958'],
+  ['a?cc=b@example.com', null, 'mailto:a%3Fcc%3Db@example.com'],
   [' Ada@Example.com ', 'US', 'mailto:ada@example.com'],
 ])('reads the contact %j in region %s', (input, regionCode, expectedUrl) => {
   const contactOnPhone = createContactSchema(regionCode).parse(input);

@@ -20,12 +20,18 @@ describe('nameSchema', () => {
     },
   );
 
-  it.each(['', '   ', 'x'.repeat(41), 'a\0', 'a\ud800', `a${'\u0301'.repeat(2000)}`])(
-    'rejects input %#',
-    (name) => {
-      expect(nameSchema.safeParse(name).success).toBe(false);
-    },
-  );
+  it.each([
+    '',
+    '   ',
+    'x'.repeat(41),
+    'a\0',
+    'a\ud800',
+    '\u200b',
+    'a\nb',
+    `a${'\u0301'.repeat(2000)}`,
+  ])('rejects input %#', (name) => {
+    expect(nameSchema.safeParse(name).success).toBe(false);
+  });
 });
 
 it.each([
@@ -51,6 +57,8 @@ it('serialSchema ignores letter case', () => {
 describe('emailSchema', () => {
   it.each([
     [' Ada@Example.COM ', 'ada@example.com'],
+    ['\u202aada@example.com\u202c', 'ada@example.com'],
+    ['a&b=c@example.xn--p1ai', 'a&b=c@example.xn--p1ai'],
     ["o'neil+keys@mail.example.co.uk", "o'neil+keys@mail.example.co.uk"],
   ])('reads %j', (input, expected) => {
     expect(emailSchema.parse(input)).toBe(expected);

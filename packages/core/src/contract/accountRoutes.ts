@@ -86,7 +86,7 @@ export const accountRoutes = {
   createBlock: {
     method: 'POST',
     path: '/blocks',
-    summary: 'Block an address and stop sharing locations with it',
+    summary: 'Block an address and stop sharing locations and items with it',
     access: ['account'],
     body: emailBodySchema,
     response: blockSchema,

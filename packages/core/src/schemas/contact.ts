@@ -67,5 +67,6 @@ export function createContactSchema(regionCode: string | null): z.ZodString {
 
 /** Returns the `tel:` or `mailto:` URL of a validated contact. */
 export function getContactUrl(contact: string): string {
-  return parsePhoneNumber(contact, null)?.getURI() ?? `mailto:${contact}`;
+  const address = contact.split('@').map(encodeURIComponent).join('@');
+  return parsePhoneNumber(contact, null)?.getURI() ?? `mailto:${address}`;
 }

@@ -19,6 +19,9 @@ const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u;
 // Includes the Unicode dashes that keyboards substitute, and the direction marks around pasted text.
 const SEPARATOR_PATTERN = /[\s\-\u200B-\u2015\u202A-\u202E\u2212]/g;
 
+// Zero-width characters and direction marks.
+const INVISIBLE_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2060]/g;
+
 /** Counts user-perceived characters. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
@@ -43,7 +46,12 @@ function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
-export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.');
+const NAME_MESSAGE = 'Enter a name.';
+
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH)
+  .min(1, { error: NAME_MESSAGE, abort: true })
+  .refine((name) => name.replace(INVISIBLE_PATTERN, '').trim() !== '', NAME_MESSAGE)
+  .refine((name) => !/[\r\n]/.test(name), 'Keep the name on one line.');
 export const labelSchema = createTextSchema(MAX_LABEL_LENGTH);
 export const messageSchema = createTextSchema(MAX_MESSAGE_LENGTH);
 
@@ -63,10 +71,13 @@ const EMAIL_MESSAGE = 'Enter a valid e-mail address.';
 
 export const emailSchema = z
   .string()
+  .overwrite((text) => text.replace(INVISIBLE_PATTERN, ''))
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, { error: EMAIL_MESSAGE, abort: true })
-  .check(z.email(EMAIL_MESSAGE));
+  .check(z.email({ error: EMAIL_MESSAGE, pattern: z.regexes.html5Email, abort: true }))
+  // HTML's pattern also accepts a host with no top-level domain.
+  .refine((email) => /\.[a-z][a-z0-9-]+$/.test(email), EMAIL_MESSAGE);
 
 export const emailBodySchema = z.object({ email: emailSchema });
 

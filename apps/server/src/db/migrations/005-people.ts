@@ -33,17 +33,17 @@ export const PEOPLE_SQL = `
   create index on location_shares (recipient_id);
   create index on location_shares (until) where until is not null;
 
-  create function list_unexpired_shares(present timestamptz) returns setof location_shares
+  create function list_unexpired_shares(reference_time timestamptz) returns setof location_shares
   language sql stable as $$
-    select * from location_shares where until is null or until > present
+    select * from location_shares where until is null or until > reference_time
   $$;
 
   -- The one rule for who may see whose location. PostgreSQL inlines it into each query.
-  create function list_location_viewers(present timestamptz)
+  create function list_location_viewers(reference_time timestamptz)
   returns table (share_id uuid, subject_id uuid, viewer_id uuid)
   language sql stable as $$
     select shares.id, shares.sender_id, shares.recipient_id
-    from list_unexpired_shares(present) shares
+    from list_unexpired_shares(reference_time) shares
     join users subjects on subjects.id = shares.sender_id
     where shares.state = 'active' and subjects.is_sharing_location
   $$;

@@ -2,12 +2,12 @@ import type { RouteRequest, RouteResponse, routes } from '@nearhand/core';
 
 import { runInTransaction, type AppContext, type TransactionContext } from '../../context';
 import { publishSessionChange } from '../../realtime/eventBus';
-import type { DeviceRow } from '../devices/deviceRepository';
+import { listSignedInDevices, type DeviceRow } from '../devices/deviceRepository';
 import { registerDevice, signOutDevice } from '../devices/deviceService';
 import { assignLocationDevice } from '../users/locationDeviceService';
 import { getUser } from '../users/userRepository';
 import { findOrCreateUser } from '../users/userService';
-import { deleteSession, listSignedInDeviceIds, type Session } from './sessionRepository';
+import { deleteSessions, type Session } from './sessionRepository';
 import { createSession } from './sessionService';
 import { checkSignInCode, consumeSignInCode } from './signInCodeService';
 
@@ -19,8 +19,8 @@ async function notifyOtherDevices(
   userId: string,
   device: DeviceRow | undefined,
 ): Promise<void> {
-  const deviceIds = await listSignedInDeviceIds(context.db, userId);
-  if (deviceIds.every((deviceId) => deviceId === device?.id)) {
+  const devices = await listSignedInDevices(context.db, userId);
+  if (devices.every(({ id }) => id === device?.id)) {
     return;
   }
 
@@ -41,7 +41,10 @@ async function startSession(
 
   await assignLocationDevice(context, userId);
   await notifyOtherDevices(context, userId, device);
-  return { token, user: await getUser(context.db, userId), deviceId };
+
+  const user = await getUser(context.db, userId);
+  const guestView = { ...user, homePlace: null, contactPhone: null };
+  return { token, user: device ? user : guestView, deviceId };
 }
 
 export async function signIn(
@@ -60,7 +63,7 @@ export async function signIn(
 
 export async function signOut(context: TransactionContext, session: Session): Promise<void> {
   if (session.deviceId === null) {
-    await deleteSession(context.db, session.tokenHash);
+    await deleteSessions(context.db, { tokenHash: session.tokenHash });
     publishSessionChange(context, session.userId);
     return;
   }

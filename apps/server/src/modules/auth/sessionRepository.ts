@@ -32,16 +32,6 @@ export async function insertSession(db: Db, session: SessionsTable): Promise<voi
   await db.insertInto('sessions').values(session).execute();
 }
 
-export async function listSignedInDeviceIds(db: Db, userId: string): Promise<string[]> {
-  const sessions = await db
-    .selectFrom('sessions')
-    .select('deviceId')
-    .distinct()
-    .where('userId', '=', userId)
-    .execute();
-  return sessions.flatMap((session) => session.deviceId ?? []);
-}
-
 export async function setDeviceSessionScope(
   db: Db,
   deviceId: string,
@@ -50,10 +40,12 @@ export async function setDeviceSessionScope(
   await db.updateTable('sessions').set({ scope }).where('deviceId', '=', deviceId).execute();
 }
 
-export async function deleteSession(db: Db, tokenHash: string): Promise<void> {
-  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
-}
-
-export async function deleteDeviceSessions(db: Db, deviceId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('deviceId', '=', deviceId).execute();
+export async function deleteSessions(
+  db: Db,
+  filter: { tokenHash: string } | { deviceId: string; scope?: SessionScope },
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where((eb) => eb.and(filter))
+    .execute();
 }

@@ -4,7 +4,9 @@ import type { AppContext, TransactionContext } from '../../context';
 import { createConflictError, createNotFoundError } from '../../http/httpError';
 import { publishChanges } from '../../realtime/eventBus';
 import { lockEmail } from '../auth/signInCodeRepository';
+import { cancelFamilyInvitations } from '../family/familyInvitationService';
 import { detachInvitations } from '../invitations/invitationRepository';
+import { removeOutgoingItemShares } from '../itemShares/itemShareService';
 import { stopSharesBetween } from '../people/locationShareService';
 import { findUserByEmail, getUser } from '../users/userRepository';
 import * as blockRepository from './blockRepository';
@@ -30,6 +32,8 @@ export async function createBlock(
     await detachInvitations(db, blockedUser.id, userId);
   }
   await stopSharesBetween(context, userId, [email]);
+  await removeOutgoingItemShares(context, userId, email);
+  await cancelFamilyInvitations(context, userId, email);
 
   publishChanges(context, [userId], ['blocks', 'family', 'items']);
   return blockRepository.upsertBlock(db, userId, email);

@@ -47,6 +47,10 @@ export function getCommand(db: Db, id: string): Promise<CommandRow> {
   return db.selectFrom('commands').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
+export function findCommand(db: Db, id: string): Promise<CommandRow | undefined> {
+  return findNewestCommand(db, { id });
+}
+
 export function findNewestCommand(db: Db, filter: CommandFilter): Promise<CommandRow | undefined> {
   return db
     .selectFrom('commands')
@@ -79,14 +83,13 @@ export function listRecentCommands(
     .execute();
 }
 
-/** Returns the commands oldest first. */
+/** Returns the commands in the order in which they took effect. */
 export function listUnacknowledgedCommands(db: Db, deviceId: string): Promise<CommandRow[]> {
   return db
     .selectFrom('commands')
     .selectAll()
     .where('deviceId', '=', deviceId)
     .where('state', 'in', UNACKNOWLEDGED_STATES)
-    .orderBy('createdAt')
     .orderBy('sequenceNumber')
     .execute();
 }

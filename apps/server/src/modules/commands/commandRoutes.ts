@@ -2,7 +2,7 @@ import { routes } from '@nearhand/core';
 
 import type { Router } from '../../http/router';
 import { acknowledgeCommand } from './acknowledgementService';
-import { cancelCommand, createCommand, getCommand, listCommands } from './commandService';
+import { cancelCommand, createCommand, getVisibleCommand, listCommands } from './commandService';
 import { fetchCommands } from './deliveryService';
 
 export function addCommandRoutes(router: Router): void {
@@ -13,7 +13,7 @@ export function addCommandRoutes(router: Router): void {
     commands: await listCommands(context, session, query.targetId),
   }));
   router.add(routes.getCommand, (context, { session, params }) =>
-    getCommand(context, session, params.id),
+    getVisibleCommand(context, session, params.id),
   );
   router.addTransactional(routes.cancelCommand, (context, { session, params }) =>
     cancelCommand(context, session, params.id),

@@ -11,9 +11,8 @@ import { createConflictError, createNotFoundError } from '../../http/httpError';
 import { publishEvent } from '../../realtime/eventBus';
 import type { Session } from '../auth/sessionRepository';
 import { requireScope } from '../auth/sessionService';
-import { updateDevice } from '../devices/deviceRepository';
 import type { Target } from '../targets/targetRepository';
-import { publishTargetChange, requireTarget } from '../targets/targetService';
+import { requireTarget } from '../targets/targetService';
 import * as commandRepository from './commandRepository';
 import type { CommandRow } from './commandRepository';
 import { checkCommandAllowed, COMMAND_ACTIONS, isRunBySender } from './commandRules';
@@ -23,9 +22,10 @@ import {
   transitionCommands,
   type CommandStatus,
 } from './commandStateService';
+import { findPendingErase, resetEraseState, startErase } from './eraseService';
 import { applyLostMode } from './lostModeService';
 
-type CommandRequest = Pick<Command, 'type' | 'lostMode' | 'createdAt'> & { senderId: string };
+type CommandRequest = Pick<Command, 'type' | 'lostMode' | 'createdAt'>;
 
 async function requireCommandTarget(
   context: AppContext,
@@ -46,7 +46,7 @@ export async function requireCommand(
   session: Session,
   commandId: string,
 ): Promise<{ command: CommandRow; target: Target }> {
-  const command = await commandRepository.findNewestCommand(context.db, { id: commandId });
+  const command = await commandRepository.findCommand(context.db, commandId);
   if (command === undefined || ![command.senderId, command.ownerId].includes(session.userId)) {
     throw createNotFoundError('request');
   }
@@ -60,15 +60,16 @@ export async function requireCommand(
 /** Changes the target's state, and returns the status with which the command starts. */
 async function applyCommand(
   context: TransactionContext,
+  session: Session,
   target: Target,
-  { type, lostMode, createdAt, senderId }: CommandRequest,
+  { type, lostMode, createdAt }: CommandRequest,
 ): Promise<CommandStatus> {
   if (lostMode !== null) {
-    return applyLostMode(context, target, { ...lostMode, changedAt: createdAt, senderId });
+    const request = { ...lostMode, changedAt: createdAt, senderId: session.userId };
+    return applyLostMode(context, target, request);
   }
   if (type === 'erase') {
-    await updateDevice(context.db, target.id, { eraseState: 'pending' });
-    await publishTargetChange(context, target);
+    await startErase(context, target, session);
   }
   return { state: 'queued' };
 }
@@ -80,8 +81,12 @@ export async function createCommand(
 ): Promise<Command> {
   const { db, clock } = context;
   const target = await requireCommandTarget(context, session, targetId, COMMAND_ACTIONS[type]);
-  const repeatedCommand = await commandRepository.findNewestCommand(db, { id, targetId, type });
-  if (repeatedCommand?.senderId === session.userId) {
+  const repeatedCommand = await commandRepository.findCommand(db, id);
+  if (
+    repeatedCommand?.senderId === session.userId &&
+    repeatedCommand.targetId === targetId &&
+    repeatedCommand.type === type
+  ) {
     return repeatedCommand;
   }
 
@@ -90,20 +95,20 @@ export async function createCommand(
     type,
     lostMode: type === 'lost' && lostMode ? { message: '', contact: '', ...lostMode } : null,
     createdAt: getTimestamp(clock, -delayMs),
-    senderId: session.userId,
   };
-  const status = await applyCommand(context, target, request);
+  const status = await applyCommand(context, session, target, request);
   const command = await commandRepository.insertCommand(db, target, {
     id,
     ...request,
     ...status,
+    senderId: session.userId,
     updatedAt: getTimestamp(clock),
   });
   if (command === undefined) {
     throw createConflictError('command_id_in_use', "That request couldn't be sent. Try again.");
   }
 
-  publishCommand(context, command);
+  await publishCommand(context, command);
   if (command.state === 'queued' && !isRunBySender(target)) {
     publishEvent(context, [target.ownerId], { type: 'commandQueued' }, { deviceId: target.id });
   }
@@ -120,7 +125,7 @@ export async function listCommands(
   return commandRepository.listRecentCommands(context.db, targetId, session.userId);
 }
 
-export async function getCommand(
+export async function getVisibleCommand(
   context: AppContext,
   session: Session,
   commandId: string,
@@ -129,16 +134,14 @@ export async function getCommand(
   return command;
 }
 
-/** An erase that expired is still pending, and would be issued again at the next fetch. */
+/** An erase that expired can be cancelled too, because it is still pending. */
 async function isAwaitingDelivery(
-  { db }: TransactionContext,
+  context: TransactionContext,
   command: CommandRow,
   target: Target,
 ): Promise<boolean> {
-  if (command.state === 'failed' && target.type === 'device' && target.eraseState === 'pending') {
-    const filter = { targetId: target.id, type: 'erase' } as const;
-    const newestErase = await commandRepository.findNewestCommand(db, filter);
-    return newestErase?.id === command.id;
+  if (command.state === 'failed' && target.type === 'device') {
+    return (await findPendingErase(context, target))?.id === command.id;
   }
   return command.state === 'queued';
 }
@@ -161,8 +164,7 @@ export async function cancelCommand(
 
   await transitionCommands(context, { id }, createFailedResult('cancelled'));
   if (command.type === 'erase') {
-    await updateDevice(context.db, target.id, { eraseState: 'none' });
-    await publishTargetChange(context, target);
+    await resetEraseState(context, target);
   }
   return commandRepository.getCommand(context.db, id);
 }

@@ -8,6 +8,7 @@ import {
 import { getTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { publishEvent } from '../../realtime/eventBus';
+import { listTargetViewerIds } from '../targets/targetService';
 import { updateCommands, type CommandFilter, type CommandRow } from './commandRepository';
 
 export interface CommandStatus {
@@ -15,9 +16,18 @@ export interface CommandStatus {
   reason?: string;
 }
 
-export function publishCommand(context: AppContext, row: CommandRow): void {
-  const event = { type: 'commandUpdated', command: commandSchema.parse(row) } as const;
-  publishEvent(context, [row.ownerId, row.senderId], event, { isAboutItem: row.itemId !== null });
+/** Publishes to the target's owner, and to the sender while they can see the target. */
+export async function publishCommand(context: AppContext, row: CommandRow): Promise<void> {
+  const { ownerId, senderId } = row;
+  const type = row.itemId === null ? 'device' : 'item';
+  const viewerIds = await listTargetViewerIds(context, { type, id: row.targetId, ownerId });
+
+  publishEvent(
+    context,
+    viewerIds.filter((userId) => userId === ownerId || userId === senderId),
+    { type: 'commandUpdated', command: commandSchema.parse(row) },
+    { isAboutItem: type === 'item' },
+  );
 }
 
 /** Changes the commands that match `filter` and publishes each one. */
@@ -33,7 +43,7 @@ export async function transitionCommands(
   });
 
   for (const command of commands) {
-    publishCommand(context, command);
+    await publishCommand(context, command);
   }
 }
 

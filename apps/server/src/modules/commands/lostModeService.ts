@@ -2,8 +2,7 @@ import { canChangeLostMode, createFailedResult, type LostMode } from '@nearhand/
 
 import type { TransactionContext } from '../../context';
 import { createForbiddenError } from '../../http/httpError';
-import { publishSessionChange } from '../../realtime/eventBus';
-import { setDeviceSessionScope } from '../auth/sessionRepository';
+import { restoreSessions, restrictSessions } from '../auth/sessionRestrictionService';
 import { updateDevice } from '../devices/deviceRepository';
 import { deleteFoundAlerts, insertFoundAlerts } from '../foundAlerts/foundAlertRepository';
 import { updateItem } from '../items/itemRepository';
@@ -15,6 +14,14 @@ import type { CommandStatus } from './commandStateService';
 interface LostModeRequest extends Pick<LostMode, 'enabled' | 'message' | 'contact'> {
   senderId: string;
   changedAt: string;
+}
+
+/** The owner's lost mode replaces a family member's, whichever was requested first. */
+function isSuperseded(target: Target, request: LostModeRequest): boolean {
+  if (target.role === 'owner' && request.enabled && target.lostMode?.isSetByOwner === false) {
+    return false;
+  }
+  return target.lostModeChangedAt !== null && request.changedAt < target.lostModeChangedAt;
 }
 
 function buildLostMode(target: Target, request: LostModeRequest): LostMode | null {
@@ -57,16 +64,17 @@ export async function applyLostMode(
   if (!canChangeLostMode(target.role, target.lostMode)) {
     throw createForbiddenError('The owner turned on lost mode, so only they can change it.');
   }
-  if (target.lostModeChangedAt !== null && request.changedAt < target.lostModeChangedAt) {
+  if (isSuperseded(target, request)) {
     return createFailedResult('superseded');
   }
 
   const lostMode = buildLostMode(target, request);
   const changes = { lostMode, lostModeChangedAt: request.changedAt };
   if (target.type === 'device') {
-    await updateDevice(db, target.id, { ...changes, isLostModeDelivered: false });
-    await setDeviceSessionScope(db, target.id, lostMode?.isSetByOwner ? 'lostDevice' : 'account');
-    publishSessionChange(context, target.ownerId);
+    const device = await updateDevice(db, target.id, { ...changes, isLostModeDelivered: false });
+    await (lostMode?.isSetByOwner
+      ? restrictSessions(context, device)
+      : restoreSessions(context, device));
   } else {
     await updateItem(db, target.id, changes);
   }
@@ -75,7 +83,7 @@ export async function applyLostMode(
   if (lostMode === null) {
     await deleteFoundAlerts(db, target.id, alertUserIds);
   } else if (target.lostMode === null) {
-    await insertFoundAlerts(db, target, alertUserIds);
+    await insertFoundAlerts(db, target, alertUserIds, request.changedAt);
   }
 
   if (target.role !== 'owner') {

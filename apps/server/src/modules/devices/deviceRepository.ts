@@ -6,22 +6,31 @@ import type { DevicesTable } from '../../db/tables';
 export type DeviceRow = Selectable<DevicesTable>;
 export type DeviceReference = Pick<DeviceRow, 'id' | 'ownerId'>;
 
-/** Returns the devices oldest first. */
 export function listOwnedDevices(db: Db, ownerId: string): Promise<DeviceRow[]> {
+  return db.selectFrom('devices').selectAll().where('ownerId', '=', ownerId).execute();
+}
+
+/** Returns the user's devices that have an unrestricted session, oldest first. */
+export function listSignedInDevices(db: Db, userId: string): Promise<DeviceRow[]> {
+  const deviceIds = db
+    .selectFrom('sessions')
+    .select('deviceId')
+    .where((eb) => eb.and({ userId, scope: 'account' }));
+
   return db
     .selectFrom('devices')
     .selectAll()
-    .where('ownerId', '=', ownerId)
+    .where('id', 'in', deviceIds)
     .orderBy('createdAt')
     .execute();
 }
 
 /** Locks in id order, as a batch of uploads does, so that the two cannot deadlock. */
-export async function lockOwnedDevices(db: Db, ownerIds: string[]): Promise<void> {
+export async function lockOwnedDevices(db: Db, ownerId: string): Promise<void> {
   await db
     .selectFrom('devices')
     .select('id')
-    .where('ownerId', 'in', ownerIds)
+    .where('ownerId', '=', ownerId)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
@@ -53,8 +62,13 @@ export async function updateDevice(
   db: Db,
   id: string,
   changes: Updateable<DevicesTable>,
-): Promise<void> {
-  await db.updateTable('devices').set(changes).where('id', '=', id).execute();
+): Promise<DeviceRow> {
+  return db
+    .updateTable('devices')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export async function deleteDevice(db: Db, id: string): Promise<void> {

@@ -10,8 +10,9 @@ import { getTimestamp } from '../../clock';
 import type { AppContext, TransactionContext } from '../../context';
 import { createConflictError, createNotFoundError } from '../../http/httpError';
 import { publishChanges, publishSessionChange } from '../../realtime/eventBus';
-import { deleteDeviceSessions, type Session } from '../auth/sessionRepository';
+import { deleteSessions, type Session } from '../auth/sessionRepository';
 import { requireDeviceId } from '../auth/sessionService';
+import { isEraseInProgress } from '../commands/eraseService';
 import { deleteKeyRequests } from '../keys/keyRequestRepository';
 import { publishTargetChange, requireDevice } from '../targets/targetService';
 import { assignLocationDevice } from '../users/locationDeviceService';
@@ -113,7 +114,7 @@ export async function signOutDevice(
   context: TransactionContext,
   device: DeviceReference,
 ): Promise<void> {
-  await deleteDeviceSessions(context.db, device.id);
+  await deleteSessions(context.db, { deviceId: device.id });
   await deleteKeyRequests(context.db, { deviceId: device.id });
   publishSessionChange(context, device.ownerId);
   publishChanges(context, [device.ownerId], ['keyRequests']);
@@ -128,7 +129,7 @@ export async function removeDevice(
   deviceId: string,
 ): Promise<void> {
   const device = await requireDevice(context, userId, deviceId, 'remove');
-  if (device.eraseState === 'pending') {
+  if (await isEraseInProgress(context, device)) {
     const message = "This device can't be removed while it's waiting to be erased.";
     throw createConflictError('erase_pending', message);
   }

@@ -11,7 +11,7 @@ import { findRecipientId } from '../invitations/invitationRepository';
 import { prepareInvitation } from '../invitations/invitationService';
 import { upsertActiveShares } from '../people/locationShareRepository';
 import { publishShareChange } from '../people/locationShareService';
-import { lockUser, updateUser, type UserRow } from '../users/userRepository';
+import { getUser, updateUser, type UserRow } from '../users/userRepository';
 import { deleteInvitation, findInvitation, upsertInvitation } from './familyInvitationRepository';
 import { getFamilyGroup, insertFamilyGroup, type Family } from './familyRepository';
 import { deleteFamilyIfEmpty, findUserFamily, publishFamilyChange } from './familyService';
@@ -96,11 +96,15 @@ export async function acceptFamilyInvitation(
   userId: string,
   invitationId: string,
 ): Promise<void> {
-  const user = await lockUser(context.db, userId);
   const family = await requireInvitation(context, userId, invitationId);
   if (family.organiserId === userId) {
     throw createForbiddenError('Only the person you invited can accept.');
   }
+
+  // When two people invited each other, this also deletes the group that the invitation created.
+  const organiser = await getUser(context.db, family.organiserId);
+  await cancelFamilyInvitations(context, userId, organiser.email);
+  const user = await getUser(context.db, userId);
   if (user.familyId !== null) {
     throw createConflictError('already_in_family', 'Leave your family group to join another one.');
   }
@@ -123,14 +127,17 @@ export async function removeFamilyInvitation(
   await deleteFamilyIfEmpty(context, family.id);
 }
 
-/** Cancels every invitation that the user has sent as an organiser. */
+/** Cancels the invitations that the user has sent: all of them, or the one to `email`. */
 export async function cancelFamilyInvitations(
   context: TransactionContext,
   userId: string,
+  email?: string,
 ): Promise<void> {
   const family = await findUserFamily(context, userId);
   const invitations = family?.organiserId === userId ? family.invitations : [];
   for (const invitation of invitations) {
-    await removeFamilyInvitation(context, userId, invitation.id);
+    if (email === undefined || invitation.email === email) {
+      await removeFamilyInvitation(context, userId, invitation.id);
+    }
   }
 }

@@ -1,10 +1,26 @@
 import helmet from '@fastify/helmet';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import type { AppContext } from '../../context';
+import { prepareErrorReply } from '../../http/errorHandler';
 import { FINDER_STYLE_HASH, FONT_FILES } from '../../views/templates';
-import { renderFinderPage } from './finderService';
+import { renderErrorPage, renderFinderPage } from './finderService';
+
+function sendPage(reply: FastifyReply, html: string): FastifyReply {
+  reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex' });
+  return reply.type('text/html; charset=utf-8').send(html);
+}
+
+/** A browser gets the message as a page. Other clients get the usual JSON. */
+function handlePageError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const body = prepareErrorReply(error, request, reply);
+  if (request.headers.accept?.includes('text/html')) {
+    sendPage(reply, renderErrorPage(body.message));
+  } else {
+    reply.send(body);
+  }
+}
 
 export async function registerFinderRoutes(
   app: FastifyInstance,
@@ -33,13 +49,10 @@ export async function registerFinderRoutes(
         params: z.object({ serial: z.string() }),
       },
       config: { rateLimit: { max: context.config.rateLimits.finderRequestsPerMinute } },
+      errorHandler: handlePageError,
     },
-    async (request, reply) => {
-      const html = await renderFinderPage(context, request.params.serial);
-      reply.type('text/html; charset=utf-8');
-      reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex' });
-      return html;
-    },
+    async (request, reply) =>
+      sendPage(reply, await renderFinderPage(context, request.params.serial)),
   );
 
   for (const [fileName, content] of Object.entries(FONT_FILES)) {

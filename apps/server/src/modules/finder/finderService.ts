@@ -17,3 +17,7 @@ export async function renderFinderPage({ db }: AppContext, serial: string): Prom
 
   return renderTemplate('finderPage', { style: FINDER_STYLE, lostItem });
 }
+
+export function renderErrorPage(errorMessage: string): string {
+  return renderTemplate('finderPage', { style: FINDER_STYLE, errorMessage });
+}

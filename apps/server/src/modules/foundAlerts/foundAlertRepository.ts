@@ -5,10 +5,11 @@ export async function insertFoundAlerts(
   db: Db,
   target: TargetReference,
   userIds: string[],
+  createdAt: string,
 ): Promise<void> {
   await db
     .insertInto('foundAlerts')
-    .values(userIds.map((userId) => ({ userId, ...getTargetColumns(target) })))
+    .values(userIds.map((userId) => ({ userId, createdAt, ...getTargetColumns(target) })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
@@ -26,7 +27,7 @@ export async function deleteFoundAlerts(
 }
 
 /** Deletes the target's alerts and returns their user ids. Of concurrent calls, one gets each id. */
-export async function takeFoundAlerts(db: Db, targetId: string): Promise<string[]> {
+export async function claimFoundAlerts(db: Db, targetId: string): Promise<string[]> {
   const alerts = await db
     .deleteFrom('foundAlerts')
     .where('targetId', '=', targetId)

@@ -1,8 +1,11 @@
-import type { AppContext } from '../../context';
+import { getTimestamp } from '../../clock';
+import { runInTransaction, type AppContext, type TransactionContext } from '../../context';
 import { publishChanges } from '../../realtime/eventBus';
 import type { TargetReference } from '../targets/targetRepository';
 import { listTargetViewerIds, requireTarget, TARGET_RESOURCES } from '../targets/targetService';
-import { deleteFoundAlerts, insertFoundAlerts, takeFoundAlerts } from './foundAlertRepository';
+import { deleteFoundAlerts, insertFoundAlerts, claimFoundAlerts } from './foundAlertRepository';
+
+type FoundTarget = TargetReference & { name: string };
 
 export async function setFoundAlert(
   context: AppContext,
@@ -12,7 +15,7 @@ export async function setFoundAlert(
 ): Promise<void> {
   const target = await requireTarget(context, userId, targetId, 'view');
   if (isEnabled) {
-    await insertFoundAlerts(context.db, target, [userId]);
+    await insertFoundAlerts(context.db, target, [userId], getTimestamp(context.clock));
   } else {
     await deleteFoundAlerts(context.db, targetId, [userId]);
   }
@@ -20,14 +23,10 @@ export async function setFoundAlert(
   publishChanges(context, [userId], [TARGET_RESOURCES[target.type]]);
 }
 
-/** Notifies, once, each user who asked and can still see the target. */
-export async function fireFoundAlerts(
-  context: AppContext,
-  target: TargetReference & { name: string },
-): Promise<void> {
+async function sendFoundAlerts(context: TransactionContext, target: FoundTarget): Promise<void> {
   const { type, id, name } = target;
   const viewerIds = await listTargetViewerIds(context, target);
-  const alertUserIds = await takeFoundAlerts(context.db, id);
+  const alertUserIds = await claimFoundAlerts(context.db, id);
   const recipientIds = alertUserIds.filter((userId) => viewerIds.includes(userId));
 
   const body = type === 'device' ? "It's online. Tap to see it." : 'Tap to see where it was seen.';
@@ -35,4 +34,11 @@ export async function fireFoundAlerts(
     await context.pushSender.send(userId, `${name} was found`, body, { type, id });
   }
   publishChanges(context, recipientIds, [TARGET_RESOURCES[type]]);
+}
+
+/** Notifies, once, each user who asked and can still see the target. */
+export function fireFoundAlerts(context: AppContext, target: FoundTarget): Promise<void> {
+  return runInTransaction(context, (transactionContext) =>
+    sendFoundAlerts(transactionContext, target),
+  );
 }

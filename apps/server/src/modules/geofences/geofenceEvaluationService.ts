@@ -3,10 +3,10 @@ import { GEOFENCE_COOLDOWN_MS, getAgeMs, type LocationFix } from '@nearhand/core
 import { getTimestamp } from '../../clock';
 import { runInTransaction, type AppContext, type TransactionContext } from '../../context';
 import { listLocationViewers } from '../people/peopleRepository';
-import type { UpdatedDevice } from '../reports/uploadRepository';
+import type { GeofencingInput, UpdatedDevice } from '../reports/uploadRepository';
 import { getUser } from '../users/userRepository';
 import { lockSubjectGeofences, updateGeofence, type GeofenceRow } from './geofenceRepository';
-import { applyFixes, filterNewerFixes } from './geofenceRules';
+import { applyFixes } from './geofenceRules';
 
 async function fireGeofence(context: TransactionContext, geofence: GeofenceRow): Promise<void> {
   const { db, clock } = context;
@@ -17,11 +17,11 @@ async function fireGeofence(context: TransactionContext, geofence: GeofenceRow):
 
   await updateGeofence(db, geofence.id, { lastFiredAt: getTimestamp(clock) });
   const { displayName } = await getUser(db, subjectId);
-  const place = geofence.name ?? 'the place you chose';
+  const locationName = geofence.name ?? 'the place you chose';
   const [title, body] =
     geofence.trigger === 'arrive'
-      ? [`${displayName} arrived`, `${displayName} arrived at ${place}.`]
-      : [`${displayName} left`, `${displayName} left ${place}.`];
+      ? [`${displayName} arrived`, `${displayName} arrived at ${locationName}.`]
+      : [`${displayName} left`, `${displayName} left ${locationName}.`];
   await context.pushSender.send(geofence.watcherId, title, body, { type: 'person', id: subjectId });
 }
 
@@ -53,15 +53,12 @@ async function storeTransitions(
 export async function evaluateGeofences(
   context: AppContext,
   device: UpdatedDevice,
-  reports: LocationFix[],
+  { geofences, newFixes }: GeofencingInput,
 ): Promise<void> {
-  const fixes = filterNewerFixes(reports, device.previousObservedAt);
   // If a process ended between a commit and its evaluation, the next poll completes it.
-  if (device.location !== null) {
-    fixes.push(device.location);
-  }
+  const fixes = newFixes.length === 0 && device.location ? [device.location] : newFixes;
 
-  if (device.geofences?.some((geofence) => applyFixes(geofence, fixes) !== null)) {
+  if (geofences.some((geofence) => applyFixes(geofence, fixes) !== null)) {
     await runInTransaction(context, (transactionContext) =>
       storeTransitions(transactionContext, device.ownerId, fixes),
     );

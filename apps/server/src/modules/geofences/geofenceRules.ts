@@ -1,6 +1,5 @@
 import {
   getDistanceM,
-  isNewerObservation,
   type Circle,
   type GeofenceState,
   type GeofenceTrigger,
@@ -41,12 +40,6 @@ export function getGeofenceState(
   return lastState;
 }
 
-/** Returns the fixes that were observed after `timestamp`, or all of them if it is null. */
-export function filterNewerFixes(fixes: LocationFix[], timestamp: string | null): LocationFix[] {
-  const reference = timestamp === null ? null : { observedAt: timestamp };
-  return fixes.filter((fix) => isNewerObservation(fix, reference));
-}
-
 /** Applies `fixes`, oldest first. Returns null when none of them changes the state. */
 export function applyFixes(geofence: GeofenceStatus, fixes: LocationFix[]): GeofenceChange | null {
   const { from, to } = TRIGGER_TRANSITIONS[geofence.trigger];
@@ -55,7 +48,11 @@ export function applyFixes(geofence: GeofenceStatus, fixes: LocationFix[]): Geof
   let hasChanged = false;
   let evaluatedUntil = geofence.evaluatedUntil;
 
-  for (const fix of filterNewerFixes(fixes, geofence.evaluatedUntil)) {
+  for (const fix of fixes) {
+    if (evaluatedUntil !== null && fix.observedAt <= evaluatedUntil) {
+      continue;
+    }
+
     const nextState = getGeofenceState(geofence, state, fix);
     isTriggered ||= state === from && nextState === to;
     hasChanged ||= state !== nextState;

@@ -10,7 +10,7 @@ import {
 import { publishChanges } from '../../realtime/eventBus';
 import { listLocationViewers } from '../people/peopleRepository';
 import { listPeople } from '../people/peopleService';
-import { lockUser } from '../users/userRepository';
+import { getUser } from '../users/userRepository';
 import { deleteGeofence, insertGeofence, listUserGeofences } from './geofenceRepository';
 import { getGeofenceState } from './geofenceRules';
 
@@ -23,8 +23,8 @@ export function listGeofences({ db, clock }: AppContext, userId: string): Promis
 
 function notifySubject(context: AppContext, geofence: Geofence): Promise<void> {
   const action = geofence.trigger === 'arrive' ? 'arrive at' : 'leave';
-  const place = geofence.name ?? 'a place they chose';
-  const body = `${geofence.watcherName} will be told when you ${action} ${place}.`;
+  const locationName = geofence.name ?? 'a place they chose';
+  const body = `${geofence.watcherName} will be told when you ${action} ${locationName}.`;
   return context.pushSender.send(geofence.subjectId, 'New alert about you', body, {
     type: 'privacy',
   });
@@ -37,7 +37,7 @@ export async function createGeofence(
 ): Promise<Geofence> {
   const { db } = context;
   const now = getTimestamp(context.clock);
-  const watcher = await lockUser(db, watcherId);
+  const watcher = await getUser(db, watcherId);
 
   const people = await listPeople(context, watcherId);
   const subject = people.find((person) => person.userId === input.subjectId);

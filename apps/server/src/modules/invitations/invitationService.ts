@@ -5,7 +5,7 @@ import type { TransactionContext } from '../../context';
 import { createConflictError, createRateLimitError } from '../../http/httpError';
 import { getRetryDelayMs } from '../../http/slidingWindow';
 import { lockEmail } from '../auth/signInCodeRepository';
-import { lockUser, type UserRow } from '../users/userRepository';
+import { getUser, type UserRow } from '../users/userRepository';
 import { findRecipientId, insertSentInvitation, listInvitationTimes } from './invitationRepository';
 
 export const INVITATION_WINDOW_MS = HOUR_MS;
@@ -21,7 +21,7 @@ export async function prepareInvitation(
 ): Promise<{ sender: UserRow; recipientId: string | null }> {
   // A concurrent sign-up or block by the recipient either sees this invitation or is seen by it.
   await lockEmail(db, email);
-  const sender = await lockUser(db, senderId);
+  const sender = await getUser(db, senderId);
   if (sender.email === email) {
     throw createConflictError('own_address', "That's your own e-mail address.");
   }

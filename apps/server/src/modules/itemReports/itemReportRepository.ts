@@ -1,4 +1,4 @@
-import type { ItemReport } from '@nearhand/core';
+import { MAX_CLOCK_SKEW_MS, type ItemReport } from '@nearhand/core';
 import { sql, type Insertable } from 'kysely';
 
 import type { Db } from '../../db/database';
@@ -17,7 +17,7 @@ interface ReportedItem {
   ownerId: string;
   name: string;
   shareeIds: (string | null)[];
-  /** False for a delayed report, which can date from before the item was lost. */
+  /** False for a delayed report, which was observed before the alert was set. */
   isFoundAlertDue: boolean;
 }
 
@@ -30,12 +30,11 @@ export function insertItemReports(
     select json_build_object(
       'id', items.id, 'ownerId', owner_id, 'name', name,
       'shareeIds', array(select recipient_id from item_shares where item_id = items.id),
-      'isFoundAlertDue', exists (select from found_alerts where target_id = items.id)
-        and not exists (
-          select from item_reports newer
-          where newer.item_id = items.id
-            and newer.observed_at >= item_reports.observed_at + interval '1 minute'
-        )
+      'isFoundAlertDue', exists (
+        select from found_alerts alerts
+        where target_id = items.id
+          and observed_at > alerts.created_at - ${MAX_CLOCK_SKEW_MS} * interval '1 ms'
+      )
     )
     from items where items.id = item_reports.item_id
   )`;
@@ -90,15 +89,21 @@ export function listItemReportPage(
     .execute();
 }
 
-/** Keeps the newest report of each source. */
-export function deleteItemReports(db: Db, itemIds: string[], observedUntil: string): Promise<void> {
+/** Keeps each item's newest direct report and its `keptNetworkCount` newest network reports. */
+export function deleteItemReports(
+  db: Db,
+  itemIds: string[],
+  observedUntil: string,
+  keptNetworkCount = LATEST_NETWORK_REPORT_COUNT,
+): Promise<void> {
   return deleteInBatches(
     db,
     'itemReports',
-    sql`item_id = any(${itemIds}) and observed_at <= ${observedUntil} and sequence_number <> (
+    sql`item_id = any(${itemIds}) and observed_at <= ${observedUntil} and sequence_number not in (
       select sequence_number from item_reports newest
       where newest.item_id = item_reports.item_id and newest.source = item_reports.source
-      order by observed_at desc, sequence_number desc limit 1
+      order by observed_at desc, sequence_number desc
+      limit case item_reports.source when 'network' then ${keptNetworkCount} else 1 end
     )`,
   );
 }

@@ -106,6 +106,7 @@ export async function deleteItemHistory(
   itemId: string,
 ): Promise<void> {
   const item = await requireItem(context, userId, itemId, 'viewHistory');
-  await deleteItemReports(context.db, [itemId], getTimestamp(context.clock));
+  const keptNetworkCount = 1;
+  await deleteItemReports(context.db, [itemId], getTimestamp(context.clock), keptNetworkCount);
   await publishTargetChange(context, item);
 }

@@ -92,12 +92,16 @@ export async function removeItemShare(
   }
 }
 
+/** Removes the shares of the user's items: all of them, or those with `email`. */
 export async function removeOutgoingItemShares(
   context: TransactionContext,
   userId: string,
+  email?: string,
 ): Promise<void> {
   for (const share of await listOutgoingItemShares(context, userId)) {
-    await removeItemShare(context, userId, { id: share.itemId, shareId: share.id });
+    if (email === undefined || share.email === email) {
+      await removeItemShare(context, userId, { id: share.itemId, shareId: share.id });
+    }
   }
 }
 

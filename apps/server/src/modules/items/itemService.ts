@@ -11,7 +11,6 @@ import type { AppContext, TransactionContext } from '../../context';
 import { createConflictError, createNotFoundError } from '../../http/httpError';
 import { publishChanges } from '../../realtime/eventBus';
 import { publishTargetChange, requireItem } from '../targets/targetService';
-import { lockUser } from '../users/userRepository';
 import { listVisibleItems } from './itemListRepository';
 import { deleteItem, insertItem, listOwnedItems, updateItem } from './itemRepository';
 
@@ -36,7 +35,6 @@ export async function createItem(
   input: ItemInput,
 ): Promise<Item> {
   const { db, clock } = context;
-  await lockUser(db, ownerId);
   const ownedItems = await listOwnedItems(db, ownerId);
   if (ownedItems.length >= MAX_ITEMS_PER_OWNER) {
     throw createConflictError('item_limit', `You can add up to ${MAX_ITEMS_PER_OWNER} items.`);

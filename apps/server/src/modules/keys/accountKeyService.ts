@@ -3,11 +3,14 @@ import type { RouteRequest, routes } from '@nearhand/core';
 import type { AppContext, TransactionContext } from '../../context';
 import { createConflictError } from '../../http/httpError';
 import { publishChanges } from '../../realtime/eventBus';
+import type { Session } from '../auth/sessionRepository';
+import { listSignedInDevices } from '../devices/deviceRepository';
 import { deleteAllItemReports } from '../itemReports/itemReportRepository';
+import { listVisibleItems } from '../items/itemListRepository';
 import { listOwnedItems, updateItem } from '../items/itemRepository';
 import { clearItemEnvelopes, clearRecipientEnvelopes } from '../itemShares/itemShareRepository';
 import { publishTargetChange } from '../targets/targetService';
-import { getUser, lockUser, updateUser } from '../users/userRepository';
+import { getUser, updateUser } from '../users/userRepository';
 import { deleteKeyRequests } from './keyRequestRepository';
 
 type ResetRequest = RouteRequest<typeof routes.resetAccountKey>['body'];
@@ -34,7 +37,7 @@ export async function createAccountKey(
   userId: string,
   publicKey: string,
 ): Promise<void> {
-  const { accountPublicKey } = await lockUser(context.db, userId);
+  const { accountPublicKey } = await getUser(context.db, userId);
   if (accountPublicKey === null) {
     await storeAccountKey(context, userId, publicKey);
   } else if (accountPublicKey !== publicKey) {
@@ -42,14 +45,24 @@ export async function createAccountKey(
   }
 }
 
+/** The app resets a key without asking when no item uses it and no other device can hold it. */
+async function isResetNoticeable({ db }: TransactionContext, session: Session): Promise<boolean> {
+  const items = await listVisibleItems(db, session.userId);
+  const devices = await listSignedInDevices(db, session.userId);
+  const keyHolders = devices.filter(({ kind }) => kind === 'phone' || kind === 'tablet');
+
+  return items.length > 0 || keyHolders.some(({ id }) => id !== session.deviceId);
+}
+
 /** Deletes the reports of the user's items, which no new key can decrypt. */
 export async function resetAccountKey(
   context: TransactionContext,
-  userId: string,
+  session: Session,
   request: ResetRequest,
 ): Promise<void> {
   const { db } = context;
-  const { accountPublicKey } = await lockUser(db, userId);
+  const { userId } = session;
+  const { accountPublicKey } = await getUser(db, userId);
   if (accountPublicKey === request.publicKey) {
     return;
   }
@@ -71,10 +84,8 @@ export async function resetAccountKey(
 
   await deleteKeyRequests(db, { userId });
   await storeAccountKey(context, userId, request.publicKey);
-  await context.pushSender.send(
-    userId,
-    'Your items have new keys',
-    'One of your devices chose Start over. Unlock your other devices again to see your items.',
-    { type: 'privacy' },
-  );
+  if (await isResetNoticeable(context, session)) {
+    const body = 'One of your devices chose Start over. Unlock the others again to see your items.';
+    await context.pushSender.send(userId, 'Your items have new keys', body, { type: 'privacy' });
+  }
 }

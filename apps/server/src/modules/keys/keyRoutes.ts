@@ -17,7 +17,7 @@ export function addKeyRoutes(router: Router): void {
     createAccountKey(context, session.userId, body.publicKey),
   );
   router.addTransactional(routes.resetAccountKey, (context, { session, body }) =>
-    resetAccountKey(context, session.userId, body),
+    resetAccountKey(context, session, body),
   );
   router.add(routes.listKeyRequests, async (context, { session }) => ({
     keyRequests: await listKeyRequests(context, session.userId),

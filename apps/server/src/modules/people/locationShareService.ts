@@ -73,7 +73,7 @@ export async function createLocationShare(
 }
 
 export async function acceptLocationShare(
-  context: AppContext,
+  context: TransactionContext,
   userId: string,
   shareId: string,
 ): Promise<LocationShare> {

@@ -25,7 +25,7 @@ export function addPeopleRoutes(router: Router): void {
   router.addTransactional(routes.createLocationShare, (context, { session, body }) =>
     createLocationShare(context, session.userId, body),
   );
-  router.add(routes.acceptLocationShare, (context, { session, params }) =>
+  router.addTransactional(routes.acceptLocationShare, (context, { session, params }) =>
     acceptLocationShare(context, session.userId, params.id),
   );
   router.add(routes.deleteLocationShare, (context, { session, params }) =>

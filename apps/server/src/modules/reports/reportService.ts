@@ -6,7 +6,6 @@ import {
   type ReportBatchResult,
 } from '@nearhand/core';
 
-import { clampTimestamp } from '../../clock';
 import type { AppContext } from '../../context';
 import { createForbiddenError, createNotFoundError } from '../../http/httpError';
 import type { DeviceReference } from '../devices/deviceRepository';
@@ -24,21 +23,22 @@ function normalizeBattery(battery: ReportBatch['battery']): Upload['battery'] {
   return battery >= 0 && battery <= 100 ? Math.round(battery) : null;
 }
 
-/** Sorts before clamping, which can give several reports the same time. */
+/** Reports from a fast clock end at `nowMs`, 1 ms apart, so that they keep their order. */
 function normalizeReports(
   deviceId: string,
   reports: LocationReport[],
   nowMs: number,
 ): StoredReport[] {
   return reports
-    .toSorted((first, second) => Date.parse(first.observedAt) - Date.parse(second.observedAt))
-    .map((report) => ({
+    .map((report) => ({ report, timeMs: Date.parse(report.observedAt) }))
+    .sort((first, second) => second.timeMs - first.timeMs)
+    .map(({ report, timeMs }, index) => ({
       deviceId,
       id: report.id,
       lat: report.lat,
       lng: report.lng,
       accuracyM: report.accuracyM,
-      observedAt: clampTimestamp(report.observedAt, nowMs),
+      observedAt: new Date(timeMs > nowMs ? nowMs - index : timeMs).toISOString(),
       label: report.label || null,
       source: report.source ?? 'self',
     }));
@@ -52,8 +52,8 @@ async function processUpload(context: AppContext, upload: Upload): Promise<void>
   }
 
   publishUpload(context, device);
-  if (device.geofences !== null) {
-    await evaluateGeofences(context, device, upload.reports);
+  if (device.geofencing !== null) {
+    await evaluateGeofences(context, device, device.geofencing);
   }
   if (device.hasFoundAlerts && isOnline(device.lastSeenAt, context.clock.getNowMs())) {
     await fireFoundAlerts(context, { ...device, type: 'device' });

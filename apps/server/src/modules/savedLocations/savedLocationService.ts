@@ -3,7 +3,6 @@ import { MAX_SAVED_LOCATIONS, type SavedLocation, type SavedLocationInput } from
 import type { AppContext, TransactionContext } from '../../context';
 import { createConflictError, createNotFoundError } from '../../http/httpError';
 import { publishChanges } from '../../realtime/eventBus';
-import { lockUser } from '../users/userRepository';
 import * as locationRepository from './savedLocationRepository';
 
 export function listSavedLocations({ db }: AppContext, userId: string): Promise<SavedLocation[]> {
@@ -15,7 +14,6 @@ export async function createSavedLocation(
   userId: string,
   input: SavedLocationInput,
 ): Promise<SavedLocation> {
-  await lockUser(context.db, userId);
   const savedLocations = await listSavedLocations(context, userId);
   if (savedLocations.length >= MAX_SAVED_LOCATIONS) {
     const message = `You can save up to ${MAX_SAVED_LOCATIONS} places.`;

@@ -16,7 +16,9 @@ import {
 
 export const TARGET_RESOURCES = { device: 'devices', item: 'items' } as const;
 
-/** The one access check for devices and items: 404 when not visible, 403 when not permitted. */
+// The one access check for devices and items: 404 when not visible, 403 when not permitted.
+// In a transaction, each require function also locks the target until the commit.
+
 function checkAccess<T extends Target>(
   target: T | undefined,
   action: TargetAction,

@@ -10,6 +10,11 @@ export async function listUserRecords(db: Db, userId: string): Promise<Record<st
   const itemIds = db.selectFrom('items').select('id').where('ownerId', '=', userId);
 
   return {
+    receivedItemShares: await db
+      .selectFrom('itemShares')
+      .select(['id', 'itemId', 'createdAt'])
+      .where('recipientId', '=', userId)
+      .execute(),
     sessions: await db
       .selectFrom('sessions')
       .select(['deviceId', 'scope', 'createdAt', 'expiresAt'])
@@ -47,22 +52,19 @@ export async function listUserRecords(db: Db, userId: string): Promise<Record<st
   };
 }
 
-/** Removes `contact` from the lost mode of the devices of `ownerIds`. */
-export async function clearLostModeContact(
-  db: Db,
-  ownerIds: string[],
-  contact: string,
-): Promise<void> {
+/** Removes the user's address from each lost mode that they set on a device. */
+async function clearLostModeContact(db: Db, user: UserRow): Promise<void> {
   await db
     .updateTable('devices')
     .set({ lostMode: sql`jsonb_set(lost_mode, '{contact}', '""')` })
-    .where('ownerId', 'in', ownerIds)
-    .where(sql`lost_mode ->> 'contact'`, '=', contact)
+    .where('id', 'in', db.selectFrom('commands').select('deviceId').where('senderId', '=', user.id))
+    .where(sql`lost_mode ->> 'contact'`, '=', user.email)
     .execute();
 }
 
 /** Deletes the rows that hold the user's address or id without a foreign key, then the user. */
 export async function deleteUserRows(db: Db, user: UserRow): Promise<void> {
+  await clearLostModeContact(db, user);
   for (const table of INVITATION_TABLES) {
     await db.deleteFrom(table).where('email', '=', user.email).execute();
   }

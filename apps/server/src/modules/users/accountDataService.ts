@@ -6,15 +6,14 @@ import { publishChanges, publishSessionChange } from '../../realtime/eventBus';
 import { clearBlockedEmail } from '../blocks/blockRepository';
 import { listBlocks } from '../blocks/blockService';
 import { listOwnedDevices, lockOwnedDevices } from '../devices/deviceRepository';
-import { listFamilyUserIds } from '../family/familyRepository';
 import { getFamily, removeFamilyMember } from '../family/familyService';
 import { listGeofences } from '../geofences/geofenceService';
-import { listItems } from '../items/itemService';
+import { listOwnedItems } from '../items/itemRepository';
 import { listOutgoingItemShares } from '../itemShares/itemShareService';
 import { listKeyRequests } from '../keys/keyRequestService';
 import { listLocationShares } from '../people/locationShareService';
 import { listSavedLocations } from '../savedLocations/savedLocationService';
-import { clearLostModeContact, deleteUserRows, listUserRecords } from './accountDataRepository';
+import { deleteUserRows, listUserRecords } from './accountDataRepository';
 import { getUser } from './userRepository';
 import { publishUserChange } from './userService';
 
@@ -27,7 +26,7 @@ export async function exportAccountData(
     exportedAt: getTimestamp(context.clock),
     user: await getUser(context.db, userId),
     devices: await listOwnedDevices(context.db, userId),
-    items: await listItems(context, userId),
+    items: await listOwnedItems(context.db, userId),
     itemShares: await listOutgoingItemShares(context, userId),
     keyRequests: await listKeyRequests(context, userId),
     // The schema removes recipientId, which shows whether an invited address has an account.
@@ -43,8 +42,7 @@ export async function exportAccountData(
 export async function deleteAccount(context: TransactionContext, userId: string): Promise<void> {
   const { db } = context;
   const user = await getUser(db, userId);
-  const familyUserIds = await listFamilyUserIds(db, userId);
-  await lockOwnedDevices(db, familyUserIds);
+  await lockOwnedDevices(db, userId);
 
   publishSessionChange(context, userId);
   await publishUserChange(context, userId);
@@ -53,6 +51,5 @@ export async function deleteAccount(context: TransactionContext, userId: string)
   if (user.familyId !== null) {
     await removeFamilyMember(context, userId, userId);
   }
-  await clearLostModeContact(db, familyUserIds, user.email);
   await deleteUserRows(db, user);
 }

@@ -1,6 +1,5 @@
 import type { TransactionContext } from '../../context';
-import { listSignedInDeviceIds } from '../auth/sessionRepository';
-import { listOwnedDevices } from '../devices/deviceRepository';
+import { listSignedInDevices } from '../devices/deviceRepository';
 import { resetGeofences } from '../geofences/geofenceRepository';
 import { getUser, updateUser } from './userRepository';
 import { publishUserChange } from './userService';
@@ -12,13 +11,12 @@ export async function assignLocationDevice(
 ): Promise<void> {
   const { db } = context;
   const { locationDeviceId } = await getUser(db, userId);
-  const signedInDeviceIds = await listSignedInDeviceIds(db, userId);
-  if (locationDeviceId !== null && signedInDeviceIds.includes(locationDeviceId)) {
+  const devices = await listSignedInDevices(db, userId);
+  if (devices.some(({ id }) => id === locationDeviceId)) {
     return;
   }
 
-  const devices = await listOwnedDevices(db, userId);
-  const phone = devices.find(({ id, kind }) => kind === 'phone' && signedInDeviceIds.includes(id));
+  const phone = devices.find(({ kind }) => kind === 'phone');
   if (phone) {
     const user = await updateUser(db, userId, { locationDeviceId: phone.id });
     await resetGeofences(db, user);

@@ -9,7 +9,6 @@ export function getUser(db: Db, id: string): Promise<UserRow> {
   return db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-/** Serializes the transactions that check one of the user's limits. */
 export function lockUser(db: Db, id: string): Promise<UserRow> {
   return db
     .selectFrom('users')

@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 
 import {
   addDevice,
+  CIRCLE,
   connectSocket,
+  createAnonymousClient,
   createGuest,
   createOwnerAndTarget,
   createUser,
@@ -11,6 +13,7 @@ import {
   findDevice,
   listDevices,
   listTablesContaining,
+  requestCode,
   sendCommand,
   setUpTestServer,
 } from '../../../../test';
@@ -117,6 +120,16 @@ describe('guest session', () => {
     const guest = await createGuest(await createUser(server));
 
     expect(await listDevices(guest)).toHaveLength(1);
+  });
+
+  it('is not told the home place', async () => {
+    const { email, patch } = await createUser(server);
+    await patch('/me', { homePlace: CIRCLE });
+    const code = await requestCode(server, email);
+
+    const { body } = await createAnonymousClient(server).post('/auth/verify', { email, code });
+
+    expect(body.user.homePlace).toBeNull();
   });
 
   it('ends after 15 minutes', async () => {

@@ -55,6 +55,15 @@ describe('a block', () => {
     expect(await listInvitations(user)).toEqual([]);
   });
 
+  it("withdraws the user's own shares and invitations", async () => {
+    const [user, blockedUser] = await Promise.all([createUser(server), createUser(server)]);
+    await sendEveryInvitation(user, blockedUser.email);
+
+    await user.post('/blocks', { email: blockedUser.email });
+
+    expect(await listInvitations(blockedUser)).toEqual([]);
+  });
+
   it('shows the sender what an address with no account would', async () => {
     const { user, sender } = await createBlock();
     await user.post('/account-key', { publicKey: createRandomBase64() });

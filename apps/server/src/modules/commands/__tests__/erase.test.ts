@@ -24,10 +24,10 @@ async function createQueuedErase(erase: 'appData' | 'factoryReset' = 'appData') 
 }
 
 it('stays pending while the device is offline', async () => {
-  const { target, command } = await createQueuedErase();
+  const { owner, target, command } = await createQueuedErase();
 
   expect(command.state).toBe('queued');
-  expect(await findDevice(target)).toMatchObject({ eraseState: 'pending' });
+  expect(await findDevice(owner, target.deviceId)).toMatchObject({ eraseState: 'pending' });
 });
 
 it.each([
@@ -82,6 +82,29 @@ it.each([0, 8])('can be cancelled after %i days without delivery', async (dayCou
   expect(body).toMatchObject({ state: 'failed', reason: 'cancelled' });
   expect(await findDevice(target)).toMatchObject({ eraseState: 'none' });
   expect(await fetchCommands(target)).toEqual([]);
+});
+
+it('cannot be cancelled by whoever holds the device', async () => {
+  const { target, command } = await createQueuedErase();
+
+  expect((await target.delete(`/commands/${command.id}`)).status).toBe(403);
+});
+
+it('leaves a lost device restricted when it is cancelled', async () => {
+  const { owner, target, command } = await createQueuedErase();
+  await sendCommand(owner, target.deviceId, 'lost');
+
+  await owner.delete(`/commands/${command.id}`);
+
+  expect((await target.get('/devices')).status).toBe(403);
+});
+
+it('allows removal 7 days after a delivery that was never acknowledged', async () => {
+  const { owner, target } = await createQueuedErase();
+  await fetchCommands(target);
+  server.clock.advanceTime(7 * DAY_MS);
+
+  expect((await owner.delete(`/devices/${target.deviceId}`)).status).toBe(200);
 });
 
 it('cannot be cancelled after delivery', async () => {

@@ -93,6 +93,23 @@ describe('set by the owner', () => {
     expect((await target.get('/devices')).status).toBe(403);
   });
 
+  it('revokes the earlier session when it ends after a new sign-in', async () => {
+    const { owner, target } = await createLostDevice();
+
+    await endLostMode(await addDevice(owner, { installationId: 'tablet' }), target.deviceId);
+
+    expect((await target.get('/devices')).status).toBe(401);
+  });
+
+  it("moves the owner's shared location to their other phone", async () => {
+    const lostPhone = await createUser(server);
+    const newPhone = await addDevice(lostPhone, { kind: 'phone' });
+
+    await sendCommand(newPhone, lostPhone.deviceId, 'lost');
+
+    expect((await newPhone.get('/me')).body.locationDeviceId).toBe(newPhone.deviceId);
+  });
+
   it('is not undone by an older command that arrives later', async () => {
     const { owner, target } = await createLostDevice();
 
@@ -164,6 +181,16 @@ describe('set by a family member', () => {
     const owner = await createLostDevice();
 
     expect(server.listPushTitles(owner.id)).toContain('Lost mode is on');
+  });
+
+  it("is replaced by the owner's, although that was requested earlier", async () => {
+    const lostPhone = await createLostDevice();
+
+    await sendCommand(await addDevice(lostPhone), lostPhone.deviceId, 'lost', {
+      delayMs: MINUTE_MS,
+    });
+
+    expect((await lostPhone.get('/people')).status).toBe(403);
   });
 
   it("does not restrict the device's session", async () => {

@@ -7,12 +7,14 @@ import {
   countStatus,
   createEmail,
   createUser,
+  fetchCommands,
   findDevice,
   inviteToFamily,
   listDevices,
   listPeople,
   postReport,
   runConcurrently,
+  sendCommand,
   setSharing,
   setUpTestServer,
   shareLocation,
@@ -98,6 +100,15 @@ describe('joining', () => {
     );
   });
 
+  it('works for two people who invited each other', async () => {
+    const [organiser, invitee] = await Promise.all([createUser(server), createUser(server)]);
+    await inviteToFamily(invitee, organiser.email);
+
+    const response = await invitee.post(await inviteToFamily(organiser, invitee.email));
+
+    expect(response.status).toBe(200);
+  });
+
   it('refuses a second family with 409', async () => {
     const { member } = await createFamily();
 
@@ -169,6 +180,26 @@ describe('leaving', () => {
       expect(await listDevices(family.member)).toHaveLength(1);
     },
   );
+
+  it('happens once when a removal races with the member leaving', async () => {
+    const { organiser, member } = await createFamily();
+    const path = `/family/members/${member.id}`;
+
+    const responses = await Promise.all([organiser.delete(path), member.delete(path)]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 404]);
+  });
+
+  it("ends the events about the member's earlier commands", async () => {
+    const { organiser, member } = await createFamily();
+    await sendCommand(member, organiser.deviceId, 'sound');
+    await organiser.delete(`/family/members/${member.id}`);
+    const socket = await connectSocket(member);
+
+    await fetchCommands(organiser);
+
+    expect(await socket.flushEvents(server)).toEqual([]);
+  });
 
   it('ends the family when the organiser leaves', async () => {
     const { organiser, member } = await createFamily();

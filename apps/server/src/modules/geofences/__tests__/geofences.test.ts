@@ -166,6 +166,33 @@ it('sends the push of an interrupted evaluation at the next poll', async () => {
   expect(await listAlerts()).toHaveLength(1);
 });
 
+it('does not evaluate a retried upload from a fast clock again', async () => {
+  const { subject, listAlerts } = await watchSubject(OUTSIDE_LAT, 'leave');
+  const reports = [OUTSIDE_LAT, INSIDE_LAT].map((lat, index) =>
+    buildReport(server, { lat, observedAt: getTimestamp(server.clock, MINUTE_MS + index) }),
+  );
+
+  for (let attempt = 0; attempt < 2; attempt++) {
+    server.clock.advanceTime(SECOND_MS);
+    await subject.post('/reports', { reports });
+  }
+
+  expect(await listAlerts()).toEqual([]);
+});
+
+it('sends a push that could not be stored when the report is retried', async () => {
+  const { subject, listAlerts } = await watchSubject(OUTSIDE_LAT);
+  server.clock.advanceTime(SECOND_MS);
+  const reports = [buildReport(server, { lat: INSIDE_LAT })];
+  await server.runSql('alter table notifications add constraint fault check (false) not valid');
+  await subject.post('/reports', { reports });
+  await server.runSql('alter table notifications drop constraint fault');
+
+  await subject.post('/reports', { reports });
+
+  expect(await listAlerts()).toHaveLength(1);
+});
+
 it('ignores a device that the subject does not share from', async () => {
   const { subject, listAlerts } = await watchSubject(OUTSIDE_LAT);
 

@@ -77,12 +77,20 @@ describe('POST /account-key/reset', () => {
     expect(await findItem(owner, item)).toMatchObject({ ...keyReset.items[0], reports: [] });
   });
 
-  it("notifies the user's devices", async () => {
+  it("notifies the user's other devices", async () => {
+    const { owner } = await createOwnerAndTarget(server);
+
+    await owner.post('/account-key/reset', buildKeyReset());
+
+    expect(server.listPushTitles(owner.id).at(-1)).toBe('Your items have new keys');
+  });
+
+  it('is silent for an account with one device and no item', async () => {
     const user = await createUser(server);
 
-    await user.post('/account-key/reset', buildKeyReset());
+    await getBody(user.post('/account-key/reset', buildKeyReset()));
 
-    expect(server.listPushTitles(user.id)).toEqual(['Your items have new keys']);
+    expect(server.listPushes(user.id)).toEqual([]);
   });
 
   it('refuses a request that omits an item with 409', async () => {

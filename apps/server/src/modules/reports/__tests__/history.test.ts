@@ -58,3 +58,14 @@ it('keeps only the latest location when the history is deleted', async () => {
 
   expect(await listHistory(user)).toMatchObject([{ lat: 12 }]);
 });
+
+it('keeps the order of reports from a fast clock', async () => {
+  const user = await createUser(server);
+  const reports = [1, 2, 3, 4].map((lat) =>
+    buildReport(server, { lat, observedAt: getTimestamp(server.clock, lat * MINUTE_MS) }),
+  );
+
+  await user.post('/reports', { reports });
+
+  expect(await listHistory(user)).toMatchObject([4, 3, 2, 1].map((lat) => ({ lat })));
+});

@@ -123,6 +123,17 @@ describe('POST /reports', () => {
     expect((await findDevice(user))?.location?.observedAt).toBe(firstArrivalTime);
   });
 
+  it('moves to a new fix that arrives beside a repeated one', async () => {
+    const user = await createUser(server);
+    const report = buildReport(server, { observedAt: getTimestamp(server.clock, 2 * MINUTE_MS) });
+    await postReport(user, report);
+    server.clock.advanceTime(MINUTE_MS);
+
+    await user.post('/reports', { reports: [report, buildReport(server, { lat: 12 })] });
+
+    expect((await findDevice(user))?.location?.lat).toBe(12);
+  });
+
   it('stores the valid reports of a batch that holds an invalid one', async () => {
     const user = await createUser(server);
     const reports = [10, 91, 11].map((lat) => buildReport(server, { lat }));
