@@ -10,7 +10,7 @@ test('an unknown tag that travels along raises an alert that opens its trail', a
 }) => {
   const phone = await openPhone(await createAccount('Ada'), {
     state: { peripherals: [createFakeTag('PLANTED')] },
-    acceleratedWalk: { waypoints: WAYPOINTS, durationMs: 26 * MINUTE_MS },
+    acceleratedWalk: { waypoints: WAYPOINTS, durationMs: 22 * MINUTE_MS },
   });
 
   phone.page.setDefaultTimeout(MINUTE_MS);

@@ -10,7 +10,7 @@ test('unknown tag', async ({ createAccount, openPhone }) => {
     state: { peripherals: [createFakeTag('PLANTED')] },
     acceleratedWalk: {
       waypoints: [HOME, haightMasonic, fellMasonic, fellBaker],
-      durationMs: 26 * MINUTE_MS,
+      durationMs: 22 * MINUTE_MS,
     },
   });
   phone.page.setDefaultTimeout(MINUTE_MS);
