@@ -1,5 +1,11 @@
+import type { AccountServices } from '../../../apps/mobile/src/services/accountServices';
 import type { AppServices } from '../../../apps/mobile/src/services/appServices';
 import { unlockWithRecoveryKey } from '../../../apps/mobile/src/services/keys/accountKeyActions';
+
+async function enterRecoveryKey(account: AccountServices, recoveryKey: string): Promise<void> {
+  await unlockWithRecoveryKey(account, recoveryKey);
+  await account.keyStore.store.saveState({ isRecoveryKeySaved: true });
+}
 
 /** Tries `recoveryKey` on each account that signs in locked. One with another key stays locked. */
 export function enterRecoveryKeyOnSignIn({ session }: AppServices, recoveryKey: string): void {
@@ -9,7 +15,7 @@ export function enterRecoveryKeyOnSignIn({ session }: AppServices, recoveryKey: 
     account?.scope.addCleanup(
       account.cache.watchResource('accountKey', () => {
         if (account.keyStore.getStatus() === 'locked') {
-          account.scope.trackTask(unlockWithRecoveryKey(account, recoveryKey));
+          account.scope.trackTask(enterRecoveryKey(account, recoveryKey));
         }
       }),
     );
