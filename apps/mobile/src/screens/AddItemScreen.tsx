@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ScreenLinkRow } from '../components/ScreenLinkRow';
 import { StackScreen } from '../components/StackScreen';
 import { MessageView } from '../components/ui/MessageView';
 import { Row } from '../components/ui/Row';
@@ -27,17 +28,17 @@ export function AddItemScreen({ navigation }: ScreenProps<'AddItem'>): ReactElem
         />
       </View>
       <RowGroup>
-        <Row
+        <ScreenLinkRow
           icon="bluetooth"
           title="Search nearby"
           subtitle={bluetoothPrerequisite?.title ?? 'Hold the tag next to this phone'}
-          onPress={() => navigation.navigate('ScanForItem')}
+          screen="ScanForItem"
         />
-        <Row
+        <ScreenLinkRow
           icon="qr-code-outline"
           title="Scan its code"
           subtitle="Use the camera"
-          onPress={() => navigation.navigate('ScanItemCode')}
+          screen="ScanItemCode"
         />
         <Row
           icon="keypad-outline"

@@ -59,7 +59,7 @@ export function BlockedAddressesScreen(): ReactElement {
       {isBlocking && (
         <TextPromptSheet
           title="Block an address"
-          description="Any location sharing between you ends too."
+          description="Location sharing between you ends too, and they lose access to your items."
           field={EMAIL_FIELD}
           submitLabel="Block"
           status={createBlock}

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { RevocableRow } from '../components/RevocableRow';
+import { ScreenLinkRow } from '../components/ScreenLinkRow';
 import { StackScreen } from '../components/StackScreen';
-import { Row } from '../components/ui/Row';
 import { RowGroup } from '../components/ui/RowGroup';
 import { PermissionRow } from '../features/permissions/PermissionRow';
 import { PreferenceRow } from '../features/settings/PreferenceRow';
 import { useKnownBeaconIds, useResetKnownBeacons } from '../hooks/bluetooth/useUnknownBeacons';
 import { usePermissions } from '../hooks/platform/usePermissions';
 import { formatCount } from '../lib/format';
-import type { ScreenProps } from '../navigation/routeParams';
 
 const ALERT_PERMISSIONS = ['bluetooth', 'backgroundLocation', 'notifications'] as const;
 
-export function ItemAlertsScreen({ navigation }: ScreenProps<'ItemAlerts'>): ReactElement {
+export function ItemAlertsScreen(): ReactElement {
   const permissions = usePermissions();
   const knownBeaconCount = useKnownBeaconIds().length;
   const resetKnownBeacons = useResetKnownBeacons();
@@ -41,10 +40,10 @@ export function ItemAlertsScreen({ navigation }: ScreenProps<'ItemAlerts'>): Rea
           title="Unknown-tag alerts"
           subtitle="When someone else's tag travels with you"
         />
-        <Row
+        <ScreenLinkRow
           icon="radio-outline"
           title="Scan for unknown tags"
-          onPress={() => navigation.navigate('ScanForUnknownBeacons')}
+          screen="ScanForUnknownBeacons"
         />
         {knownBeaconCount > 0 && (
           <RevocableRow

@@ -2,20 +2,19 @@ import type { ReactElement } from 'react';
 
 import { DestructiveRow } from '../components/DestructiveRow';
 import { QueryFallback } from '../components/QueryFallback';
+import { ScreenLinkRow } from '../components/ScreenLinkRow';
 import { StackScreen } from '../components/StackScreen';
-import { Row } from '../components/ui/Row';
 import { RowGroup } from '../components/ui/RowGroup';
 import { SharingCard } from '../features/people/SharingCard';
 import { FAMILY_ACCESS_TEXT } from '../features/people/sharingStatus';
 import { AccessList } from '../features/privacy/AccessList';
 import { useEnqueueRequest } from '../hooks/useOutbox';
 import { useResource } from '../hooks/useResource';
-import type { ScreenProps } from '../navigation/routeParams';
 
 const STOP_ALL_EFFECT =
   "Nobody will see where you, your devices or your items are, and you won't see where they are. To share again, you'll have to invite them.";
 
-export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
+export function PrivacyScreen(): ReactElement {
   const people = useResource('people');
   const geofences = useResource('geofences');
   const itemShares = useResource('itemShares');
@@ -45,11 +44,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
         <QueryFallback queries={[people, family, geofences, itemShares, items, devices]} />
       )}
       <RowGroup>
-        <Row
-          icon="ban-outline"
-          title="Blocked addresses"
-          onPress={() => navigation.navigate('BlockedAddresses')}
-        />
+        <ScreenLinkRow icon="ban-outline" title="Blocked addresses" screen="BlockedAddresses" />
         <DestructiveRow
           icon="hand-left-outline"
           title="Stop all sharing"

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { QueryFallback } from '../components/QueryFallback';
+import { ScreenLinkRow } from '../components/ScreenLinkRow';
 import { SheetRow } from '../components/SheetRow';
 import { StackScreen } from '../components/StackScreen';
-import { Row } from '../components/ui/Row';
 import { RowGroup } from '../components/ui/RowGroup';
 import { Typography } from '../components/ui/Typography';
 import { usePlatform } from '../context/serviceContexts';
@@ -14,9 +14,8 @@ import { DEVICE_ICONS } from '../features/targets/target';
 import { useThisDevice } from '../hooks/devices/useThisDevice';
 import { usePermissions } from '../hooks/platform/usePermissions';
 import { useResource } from '../hooks/useResource';
-import type { ScreenProps } from '../navigation/routeParams';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+export function SettingsScreen(): ReactElement {
   const { kind, appVersion } = usePlatform().deviceInfo;
   const userQuery = useResource('user');
   const device = useThisDevice();
@@ -30,37 +29,25 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <QueryFallback queries={[userQuery]} />
       )}
       <RowGroup title="Sharing">
-        <Row
-          icon="eye-outline"
-          title="Who can see me"
-          onPress={() => navigation.navigate('Privacy')}
-        />
-        <Row icon="people-outline" title="Family" onPress={() => navigation.navigate('Family')} />
-        <Row
-          icon="home-outline"
-          title="Home and places"
-          onPress={() => navigation.navigate('SavedLocations')}
-        />
+        <ScreenLinkRow icon="eye-outline" title="Who can see me" screen="Privacy" />
+        <ScreenLinkRow icon="people-outline" title="Family" screen="Family" />
+        <ScreenLinkRow icon="home-outline" title="Home and places" screen="SavedLocations" />
         <LocationDeviceRow />
       </RowGroup>
       <RowGroup title="Finding">
-        <Row
-          icon="notifications-outline"
-          title="Notifications"
-          onPress={() => navigation.navigate('Notifications')}
-        />
-        <Row
+        <ScreenLinkRow icon="notifications-outline" title="Notifications" screen="Notifications" />
+        <ScreenLinkRow
           icon="shield-checkmark-outline"
           title="Tags and safety"
-          onPress={() => navigation.navigate('ItemAlerts')}
+          screen="ItemAlerts"
         />
-        <Row
+        <ScreenLinkRow
           icon={DEVICE_ICONS[kind]}
           title={`This ${kind}`}
           subtitle={device?.name}
-          onPress={() => navigation.navigate('ThisDevice')}
+          screen="ThisDevice"
         />
-        <Row
+        <ScreenLinkRow
           icon="options-outline"
           tone={hasBackgroundLocation ? 'accent' : 'warning'}
           title="Permissions"
@@ -69,26 +56,22 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               ? undefined
               : `This ${kind} can't be found while the app is closed`
           }
-          onPress={() => navigation.navigate('Permissions')}
+          screen="Permissions"
         />
-        <Row
+        <ScreenLinkRow
           icon="search-outline"
           title="Find my device from this phone"
           subtitle="Lets a friend sign in as a guest"
-          onPress={() => navigation.navigate('GuestSignIn')}
+          screen="GuestSignIn"
         />
       </RowGroup>
       <RowGroup title="Account">
-        <Row
-          icon="key-outline"
-          title="Recovery key"
-          onPress={() => navigation.navigate('RecoveryKey')}
-        />
-        <Row
+        <ScreenLinkRow icon="key-outline" title="Recovery key" screen="RecoveryKey" />
+        <ScreenLinkRow
           icon="document-text-outline"
           title="Your data"
           subtitle="Export it or delete your account"
-          onPress={() => navigation.navigate('AccountData')}
+          screen="AccountData"
         />
         <SheetRow
           icon="log-out-outline"

@@ -25,7 +25,6 @@ export function DeviceActionCard({ device }: { device: Device }): ReactElement |
   }
 
   const unavailableReason = getUnavailableReason(device);
-  const isErasePending = device.eraseState === 'pending';
   const isLostModeEditable = canChangeLostMode(getDeviceRole(device, viewer), device.lostMode);
 
   return (
@@ -65,8 +64,7 @@ export function DeviceActionCard({ device }: { device: Device }): ReactElement |
         <DestructiveRow
           icon="remove-circle-outline"
           title="Remove"
-          subtitle={isErasePending ? 'An erase is pending' : undefined}
-          isDisabled={isErasePending}
+          subtitle={device.eraseState === 'pending' ? 'An erase is pending' : undefined}
           confirmation={getRemoveConfirmation(device)}
         />
       )}

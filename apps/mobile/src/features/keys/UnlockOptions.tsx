@@ -3,49 +3,23 @@ import type { ReactElement } from 'react';
 import { DestructiveRow } from '../../components/DestructiveRow';
 import { SheetRow } from '../../components/SheetRow';
 import { StackScreen } from '../../components/StackScreen';
-import { Button } from '../../components/ui/Button';
 import { FailureNotice } from '../../components/ui/FailureNotice';
-import { MessageView } from '../../components/ui/MessageView';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Spinner } from '../../components/ui/Spinner';
 import { useResetAccountKey } from '../../hooks/keys/useAccountKey';
-import {
-  useDeleteKeyRequest,
-  useOwnKeyRequest,
-  useRequestAccountKey,
-} from '../../hooks/keys/useKeyRequests';
-import { ApprovalCodePanel } from './ApprovalCodePanel';
+import { useOwnKeyRequest, useRequestAccountKey } from '../../hooks/keys/useKeyRequests';
+import { PendingApproval } from './PendingApproval';
 import { RecoveryKeySheet } from './RecoveryKeySheet';
 
 /** The three ways to get the account key onto this device. */
 export function UnlockOptions(): ReactElement {
   const keyRequest = useOwnKeyRequest();
   const requestKey = useRequestAccountKey();
-  const cancelRequest = useDeleteKeyRequest();
   const resetKey = useResetAccountKey();
 
   if (keyRequest) {
-    const cancelButton = (
-      <Button
-        variant="secondary"
-        label="Cancel request"
-        isPending={cancelRequest.isPending}
-        onPress={() => cancelRequest.mutate({ params: { id: keyRequest.id } })}
-      />
-    );
-    return (
-      <StackScreen title="Unlock your items" footer={cancelButton}>
-        <MessageView
-          icon="phone-portrait"
-          emojis={['🔑']}
-          title="Waiting for approval"
-          description="On your other device, open Nearhand's Items tab and check that it shows this code."
-        />
-        <ApprovalCodePanel publicKey={keyRequest.publicKey} />
-        <FailureNotice error={cancelRequest.error} />
-      </StackScreen>
-    );
+    return <PendingApproval keyRequest={keyRequest} />;
   }
 
   return (

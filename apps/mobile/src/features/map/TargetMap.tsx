@@ -5,15 +5,13 @@ import { IconButton } from '../../components/ui/IconButton';
 import { useCurrentFix } from '../../hooks/location/useCurrentFix';
 import { WORLD_CAMERA, type Viewport } from '../../lib/mapCamera';
 import type { MapViewProps } from '../../platform/map';
-import type { LocatedTarget, Target } from '../targets/target';
+import type { Target } from '../targets/target';
 import { ClusterSheet } from './ClusterSheet';
 import { MapOverlay } from './MapOverlay';
-import { clusterTargets } from './pinClusters';
 import { ThemedMap } from './ThemedMap';
+import { useClusterPress } from './useClusterPress';
 import { fitPins, useFollowingCamera } from './useFollowingCamera';
 import { useMapContent } from './useMapContent';
-
-const MAX_CLUSTER_ZOOM = 18;
 
 export interface TargetMapProps {
   /** Names the set of `targets`. The camera fits them anew when it changes. */
@@ -38,7 +36,6 @@ export function TargetMap({
 }: TargetMapProps): ReactElement {
   const currentFix = useCurrentFix();
   const [zoom, setZoom] = useState(WORLD_CAMERA.zoom);
-  const [listedTargets, setListedTargets] = useState<LocatedTarget[] | null>(null);
   const { clusters, markers, circles, focusPoints } = useMapContent(targets, selectedId, zoom);
   const { camera, moveCamera, stopFollowing } = useFollowingCamera(
     selectedId ?? listKey,
@@ -53,22 +50,12 @@ export function TargetMap({
     setZoom(camera.zoom);
   }
 
-  function openMarker(markerId: string): void {
-    const members = clusters.find(({ id }) => id === markerId)?.targets ?? [];
-    const expandedCamera = fitPins(
-      members.map(({ location }) => location),
-      viewport,
-      MAX_CLUSTER_ZOOM,
-    );
-
-    if (members.length === 1) {
-      onSelect(markerId);
-    } else if (clusterTargets(members, expandedCamera.zoom).length > 1) {
-      moveCamera(expandedCamera);
-    } else if (members.length > 1) {
-      setListedTargets(members);
-    }
-  }
+  const { listedTargets, closeList, handleMarkerPress } = useClusterPress({
+    clusters,
+    viewport,
+    moveCamera,
+    onSelect,
+  });
 
   return (
     <View className="absolute inset-0">
@@ -77,7 +64,7 @@ export function TargetMap({
         padding={padding}
         markers={markers}
         circles={circles}
-        onMarkerPress={openMarker}
+        onMarkerPress={handleMarkerPress}
         onCameraChange={(movedCamera) => setZoom(movedCamera.zoom)}
         onPan={stopFollowing}
       />
@@ -94,11 +81,7 @@ export function TargetMap({
         )}
       </MapOverlay>
       {listedTargets && (
-        <ClusterSheet
-          targets={listedTargets}
-          onSelect={onSelect}
-          onClose={() => setListedTargets(null)}
-        />
+        <ClusterSheet targets={listedTargets} onSelect={onSelect} onClose={closeList} />
       )}
     </View>
   );

@@ -16,8 +16,8 @@ export function AddPersonSheet({ onClose }: { onClose: () => void }): ReactEleme
       { body: { email, until: getShareExpiry(duration, Date.now()) } },
       {
         onSuccess: ({ state }) => {
-          showToast(state === 'active' ? 'Sharing updated' : 'Invitation sent');
           onClose();
+          showToast(state === 'active' ? 'Sharing updated' : 'Invitation sent');
         },
       },
     );

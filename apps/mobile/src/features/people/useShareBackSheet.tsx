@@ -2,6 +2,7 @@ import type { Person } from '@nearhand/core';
 import { useState } from 'react';
 
 import type { ModalSheetProps } from '../../components/ui/ModalSheet';
+import { showToast } from '../../components/ui/toasts';
 import { useCreateLocationShare } from '../../hooks/people/usePeopleMutations';
 import { DurationPicker } from './DurationPicker';
 import { getShareExpiry, type ShareDuration } from './shareDuration';
@@ -17,7 +18,12 @@ export function useShareBackSheet(
   function shareLocation(): void {
     createShare.mutate(
       { body: { email, until: getShareExpiry(duration, Date.now()) } },
-      { onSuccess: onClose },
+      {
+        onSuccess: () => {
+          onClose();
+          showToast(`${displayName} will see you once they accept`);
+        },
+      },
     );
   }
 
