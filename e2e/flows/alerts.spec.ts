@@ -1,6 +1,15 @@
 import { MINUTE_MS } from '@nearhand/core';
 
-import { addItem, createFakeTag, expect, HOME, INTERSECTIONS, test } from '../support';
+import { openTab, tapButtons } from '../actions';
+import {
+  addItem,
+  createFakeTag,
+  expect,
+  HOME,
+  INTERSECTIONS,
+  reportItemLocation,
+  test,
+} from '../support';
 
 const WAYPOINTS = [HOME, INTERSECTIONS.haightDivisadero];
 
@@ -34,4 +43,24 @@ test('walking away from an item raises an alert that opens the item', async ({
   await phone.tapNotification('Keys left behind');
 
   await expect(phone.page.getByRole('heading', { name: 'Keys' })).toBeVisible();
+});
+
+test("Notify when found alerts the owner to an item's next report", async ({
+  createAccount,
+  openPhone,
+}) => {
+  const ada = await createAccount('Ada');
+  const item = await addItem(ada);
+  const phone = await openPhone(ada);
+  await openTab(phone.page, 'Items');
+  await tapButtons(phone.page, 'Keys');
+  const response = phone.page.waitForResponse(/found-alerts/);
+  await phone.page.getByRole('switch', { name: 'Notify when found' }).click();
+  await response;
+
+  await reportItemLocation(ada, item, HOME);
+
+  await expect
+    .poll(phone.getRecords)
+    .toMatchObject({ notifications: [{ link: { type: 'item', id: item.id } }] });
 });

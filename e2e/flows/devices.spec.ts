@@ -75,3 +75,18 @@ test('Delete history removes the trail', async ({ createAccount, openPhone }) =>
 
   await expect(getVisibleText(page, 'No history yet')).toBeVisible();
 });
+
+test("a tap on the sheet's handle brings a detail's last row into view", async ({
+  createAccount,
+  openPhone,
+}) => {
+  const ada = await createAccount('Ada');
+  await signInDevice(ada, TABLET);
+  const { page } = await openPhone(ada);
+  await tapButtons(page, 'Tablet');
+  await expect(getButton(page, 'Remove')).not.toBeInViewport();
+
+  await tapButtons(page, 'Expand or collapse the sheet');
+
+  await expect(getButton(page, 'Remove')).toBeInViewport();
+});

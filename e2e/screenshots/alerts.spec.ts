@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@nearhand/core';
 
 import { openTab, tapButtons } from '../actions';
-import { createFakeTag, HOME, INTERSECTIONS } from '../support';
+import { addItem, createFakeTag, HOME, INTERSECTIONS } from '../support';
 import { captureState, test } from './scenes';
 
 test('unknown tag', async ({ createAccount, openPhone }) => {
@@ -36,4 +36,18 @@ test('manual scan', async ({ createAccount, openPhone }) => {
   await captureState(phone, 'alerts-scan', 'Very near');
   await tapButtons(phone.page, 'Tag');
   await captureState(phone, 'alerts-scannedTag', 'What to do next');
+});
+
+test('left-behind item', async ({ createAccount, openPhone }) => {
+  const ada = await createAccount('Ada');
+  await addItem(ada);
+  const phone = await openPhone(ada, {
+    state: { peripherals: [createFakeTag('TAG-001', { position: HOME })] },
+    acceleratedWalk: { waypoints: [HOME, INTERSECTIONS.haightMasonic], durationMs: 6 * MINUTE_MS },
+  });
+
+  await phone.tapNotification('Keys left behind');
+  await captureState(phone, 'alerts-separation', 'Direct');
+  await tapButtons(phone.page, 'Settings', 'Notifications');
+  await captureState(phone, 'alerts-separationListed', 'Keys left behind');
 });

@@ -29,6 +29,12 @@ const SCREENS = [
   { name: 'settings-alerts', path: ['Tags and safety'], expectedText: 'Left-behind alerts' },
   { name: 'settings-thisDevice', path: ['This phone'], expectedText: 'If it goes missing' },
   { name: 'settings-permissions', path: ['Permissions'], expectedText: 'Camera' },
+  { name: 'settings-signOut', path: ['Sign out'], expectedText: 'Sign out?' },
+  {
+    name: 'settings-stopAllSharing',
+    path: ['Who can see me', 'Stop all sharing'],
+    expectedText: 'Stop all sharing?',
+  },
   { name: 'settings-data', path: ['Your data'], expectedText: 'Export my data' },
   {
     name: 'settings-deleteAccount',
