@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import DataLoader from 'dataloader';
 
-const MAX_CALLS_PER_BATCH = 200;
+const MAX_CALLS_PER_BATCH = 100;
 // A slow batch, such as one that waits for a row lock, holds up the next one only this long.
 const MAX_WAIT_MS = 5;
 

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import type { Db } from '../../db/database';
 import { deleteInBatches } from '../../db/deleteInBatches';
+import type { Tables } from '../../db/tables';
 import type { PageRange } from '../../http/pagination';
-import type { StoredReport } from './uploadRepository';
 
 /** Returns the reports newest first. */
 export function listDeviceReportPage(
@@ -11,7 +11,7 @@ export function listDeviceReportPage(
   deviceId: string,
   observedAfter: string,
   { after, limit }: PageRange,
-): Promise<StoredReport[]> {
+): Promise<Tables['deviceReports'][]> {
   return db
     .selectFrom('deviceReports')
     .selectAll()

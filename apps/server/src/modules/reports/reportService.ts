@@ -14,7 +14,7 @@ import { evaluateGeofences } from '../geofences/geofenceEvaluationService';
 import { requireDevice } from '../targets/targetService';
 import { publishUpload } from './reportEvents';
 import { claimSatelliteSend } from './satelliteService';
-import type { StoredReport, Upload } from './uploadRepository';
+import type { NewReport, Upload } from './uploadRepository';
 
 function normalizeBattery(battery: ReportBatch['battery']): Upload['battery'] {
   if (typeof battery !== 'number') {
@@ -24,11 +24,7 @@ function normalizeBattery(battery: ReportBatch['battery']): Upload['battery'] {
 }
 
 /** Reports from a fast clock end at `nowMs`, 1 ms apart, so that they keep their order. */
-function normalizeReports(
-  deviceId: string,
-  reports: LocationReport[],
-  nowMs: number,
-): StoredReport[] {
+function normalizeReports(deviceId: string, reports: LocationReport[], nowMs: number): NewReport[] {
   return reports
     .map((report) => ({ report, timeMs: Date.parse(report.observedAt) }))
     .sort((first, second) => second.timeMs - first.timeMs)
@@ -38,7 +34,7 @@ function normalizeReports(
       lat: report.lat,
       lng: report.lng,
       accuracyM: report.accuracyM,
-      observedAt: new Date(timeMs > nowMs ? nowMs - index : timeMs).toISOString(),
+      observedAtMs: timeMs > nowMs ? nowMs - index : timeMs,
       label: report.label || null,
       source: report.source ?? 'self',
     }));

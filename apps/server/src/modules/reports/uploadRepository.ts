@@ -7,14 +7,16 @@ import { prepareStatement } from '../../db/prepareStatement';
 import type { Tables } from '../../db/tables';
 import type { GeofenceStatus } from '../geofences/geofenceRules';
 
-export type StoredReport = Tables['deviceReports'];
+export interface NewReport extends Omit<Tables['deviceReports'], 'observedAt'> {
+  observedAtMs: number;
+}
 
 export interface Upload {
   deviceId: string;
   /** Null is an unknown level. Undefined keeps the stored level. */
   battery: number | null | undefined;
   /** Must be valid, because an invalid report would fail the uploads of other devices too. */
-  reports: StoredReport[];
+  reports: NewReport[];
 }
 
 export interface GeofencingInput {
@@ -49,8 +51,9 @@ const STORE_UPLOADS_SQL = `
     select id as device_id, located_at from devices where id = any($1) order by id for no key update
   ), inserted as (
     insert into device_reports (device_id, id, observed_at, lat, lng, accuracy_m, source, label)
-    select * from json_to_recordset($2) as reports (
-      "deviceId" uuid, id uuid, "observedAt" timestamptz, lat float8, lng float8,
+    select "deviceId", id, to_timestamp("observedAtMs" / 1000), lat, lng, "accuracyM", source, label
+    from json_to_recordset($2) as reports (
+      "deviceId" uuid, id uuid, "observedAtMs" float8, lat float8, lng float8,
       "accuracyM" float8, source text, label text
     )
     where "deviceId" in (select device_id from locked)

@@ -158,7 +158,15 @@ it('sends the push of an interrupted evaluation at the next poll', async () => {
   await server.context.batched.storeUpload({
     deviceId: subject.deviceId,
     battery: undefined,
-    reports: [{ ...report, deviceId: subject.deviceId, label: null, source: 'self' }],
+    reports: [
+      {
+        ...report,
+        deviceId: subject.deviceId,
+        observedAtMs: server.clock.getNowMs(),
+        label: null,
+        source: 'self',
+      },
+    ],
   });
 
   await subject.post('/commands/fetch');
