@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import DataLoader from 'dataloader';
 
-const MAX_CALLS_PER_BATCH = 100;
+const DEFAULT_MAX_BATCH_SIZE = 100;
 // A slow batch, such as one that waits for a row lock, holds up the next one only this long.
 const MAX_WAIT_MS = 5;
 
@@ -13,6 +13,7 @@ const MAX_WAIT_MS = 5;
  */
 export function batchCalls<Input, Result>(
   runBatch: (inputs: readonly Input[]) => Promise<Result[]>,
+  maxBatchSize = DEFAULT_MAX_BATCH_SIZE,
 ): (input: Input) => Promise<Result> {
   let previousBatch: Promise<unknown> = Promise.resolve();
 
@@ -30,7 +31,7 @@ export function batchCalls<Input, Result>(
 
   const loader = new DataLoader(startBatch, {
     cache: false,
-    maxBatchSize: MAX_CALLS_PER_BATCH,
+    maxBatchSize,
     batchScheduleFn: (dispatchBatch) => void scheduleBatch(dispatchBatch),
   });
   return (input) => loader.load(input);
