@@ -1,5 +1,6 @@
 export * from './databaseDump';
 export * from './devices';
+export * from './geofences';
 export * from './httpClient';
 export * from './items';
 export * from './people';

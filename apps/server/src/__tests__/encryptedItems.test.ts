@@ -97,7 +97,7 @@ it('locates an item on a new phone with only the recovery key', async () => {
   expect(await locateItem(newPhone, item, await deriveAccountKey(recoveryKey))).toEqual(fix);
 });
 
-it('keeps coordinates, private keys and the reporter out of the database and the log', async () => {
+it('leaves no secret of the item flow in the database or the log', async () => {
   const { item, fix, recoveryKey, ownerKey, shareeKey, itemKey } = await runItemFlow();
   const secrets = [
     String(fix.lat).slice(0, 6),

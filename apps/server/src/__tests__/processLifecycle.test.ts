@@ -22,7 +22,7 @@ async function createTestDeployment() {
   return deployment;
 }
 
-/** Posts reports and commands until the server is gone, and records the ids that it acknowledges. */
+/** Posts reports and commands until the server is gone, and records the acknowledged ids. */
 async function generateLoad(user: TestUser, acknowledgedIds: string[]) {
   const isAcknowledged = (path: string, body: unknown) =>
     user.post(path, body).then(

@@ -15,6 +15,9 @@ const FLUSH_DELAY_MS = 20;
 // The adapter's default is 8000, a length that PostgreSQL rejects.
 const MAX_NOTIFY_BYTES = 7999;
 const ATTACHMENT_TTL_MS = 5 * SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = SECOND_MS;
+// After this long with a listening connection, a process has heard from every other one.
+export const PEER_DISCOVERY_MS = 5 * HEARTBEAT_INTERVAL_MS;
 // The adapter tries to restore its listening connection at least every 3 s.
 const LISTENER_RECOVERY_MS = 3.5 * SECOND_MS;
 
@@ -41,9 +44,10 @@ function serializeMessages(messages: BusMessage[]): string | Buffer {
 }
 
 /** The adapter never releases a listening connection that failed, which would exhaust the pool. */
-function watchListenerConnection(pool: pg.Pool, onRecovered: () => void): void {
+function watchListenerConnection(pool: pg.Pool, onLost: () => void, onRecovered: () => void): void {
   const acquiredClients = new Set<pg.PoolClient>();
   let isRecovering = false;
+  let recoveryTimer: NodeJS.Timeout | undefined;
 
   pool.on('acquire', (client) => acquiredClients.add(client));
   pool.on('release', (_error, client) => acquiredClients.delete(client));
@@ -52,13 +56,15 @@ function watchListenerConnection(pool: pg.Pool, onRecovered: () => void): void {
       if (acquiredClients.has(client)) {
         client.release(true);
         isRecovering = true;
+        clearTimeout(recoveryTimer);
+        onLost();
       }
     });
   });
   pool.on('acquire', () => {
     if (isRecovering) {
       isRecovering = false;
-      setTimeout(onRecovered, LISTENER_RECOVERY_MS).unref();
+      recoveryTimer = setTimeout(onRecovered, LISTENER_RECOVERY_MS).unref();
     }
   });
 }
@@ -68,10 +74,21 @@ export function createClusterRelay(io: SocketServer, options: ClusterRelayOption
   const { logger } = options;
   const pool = createPool(options.databaseUrl, { max: POOL_SIZE }, logger);
   let pendingMessages: BusMessage[] = [];
+  let discoveryEndMs = performance.now() + PEER_DISCOVERY_MS;
 
-  watchListenerConnection(pool, options.onRecovered);
+  watchListenerConnection(
+    pool,
+    () => {
+      discoveryEndMs = Infinity;
+    },
+    () => {
+      discoveryEndMs = performance.now() + PEER_DISCOVERY_MS;
+      options.onRecovered();
+    },
+  );
   io.adapter(
     createAdapter(pool, {
+      heartbeatInterval: HEARTBEAT_INTERVAL_MS,
       payloadThreshold: MAX_NOTIFY_BYTES,
       cleanupInterval: ATTACHMENT_TTL_MS,
       errorHandler: (err) => logger.warn({ err }, 'Cannot relay events between processes'),
@@ -81,22 +98,26 @@ export function createClusterRelay(io: SocketServer, options: ClusterRelayOption
     parseMessages(Buffer.from(json).toString()).forEach(options.onMessage),
   );
 
-  function flushMessages(): void {
-    if (pendingMessages.length > 0) {
-      io.serverSideEmit('messages', serializeMessages(pendingMessages));
-      pendingMessages = [];
+  async function flushMessages(): Promise<void> {
+    const messages = pendingMessages;
+    pendingMessages = [];
+
+    const serverCount = await io.sockets.adapter.serverCount();
+    const isOnlyProcess = serverCount === 1 && performance.now() > discoveryEndMs;
+    if (messages.length > 0 && !isOnlyProcess) {
+      io.serverSideEmit('messages', serializeMessages(messages));
     }
   }
 
   return {
     send: (message) => {
       if (pendingMessages.length === 0) {
-        setTimeout(flushMessages, FLUSH_DELAY_MS);
+        setTimeout(() => void flushMessages(), FLUSH_DELAY_MS);
       }
       pendingMessages.push(message);
     },
     close: async () => {
-      flushMessages();
+      await flushMessages();
       await io.sockets.adapter.close();
       // The pool drops queries that are still waiting for a connection when it ends.
       await setImmediate();

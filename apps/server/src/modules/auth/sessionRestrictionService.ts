@@ -28,7 +28,7 @@ export async function restoreSessions(
     return;
   }
 
-  // After a new sign-in the device no longer uses its earlier tokens, which a thief may have copied.
+  // After a new sign-in only a thief can have a use for the earlier tokens.
   const signedInDevices = await listSignedInDevices(db, device.ownerId);
   if (signedInDevices.some(({ id }) => id === device.id)) {
     await deleteSessions(db, { deviceId: device.id, scope: 'lostDevice' });

@@ -48,7 +48,7 @@ async function reissueCommands(context: TransactionContext, device: DeviceTarget
 }
 
 async function deliverCommands(context: TransactionContext, session: Session): Promise<Command[]> {
-  // Cancelling takes the same lock on the device, so a command is cancelled or delivered, never both.
+  // Cancelling locks the device too, so a command is cancelled or delivered, never both.
   const device = await requireDevice(context, session.userId, requireDeviceId(session), 'view');
   const targetId = device.id;
 

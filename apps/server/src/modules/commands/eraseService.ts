@@ -27,7 +27,7 @@ export async function resetEraseState(context: TransactionContext, device: Targe
   await publishTargetChange(context, device);
 }
 
-/** The command may have expired. The erase is then still pending, and the next fetch reissues it. */
+/** The command may have expired, in which case the next fetch reissues it. */
 export async function findPendingErase(
   { db }: TransactionContext,
   device: DeviceRow,

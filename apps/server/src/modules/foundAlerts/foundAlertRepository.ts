@@ -26,7 +26,7 @@ export async function deleteFoundAlerts(
     .execute();
 }
 
-/** Deletes the target's alerts and returns their user ids. Of concurrent calls, one gets each id. */
+/** Deletes the target's alerts and returns their user ids, each to only one concurrent call. */
 export async function claimFoundAlerts(db: Db, targetId: string): Promise<string[]> {
   const alerts = await db
     .deleteFrom('foundAlerts')

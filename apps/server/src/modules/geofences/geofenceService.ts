@@ -30,6 +30,19 @@ function notifySubject(context: AppContext, geofence: Geofence): Promise<void> {
   });
 }
 
+async function checkGeofenceLimit(
+  context: AppContext,
+  watcherId: string,
+  subjectId: string,
+): Promise<void> {
+  const geofences = await listGeofences(context, watcherId);
+  const geofenceCount = geofences.filter((geofence) => geofence.subjectId === subjectId).length;
+  if (geofenceCount >= MAX_GEOFENCES_PER_PERSON) {
+    const message = `You can set up to ${MAX_GEOFENCES_PER_PERSON} alerts for one person.`;
+    throw createConflictError('geofence_limit', message);
+  }
+}
+
 export async function createGeofence(
   context: TransactionContext,
   watcherId: string,
@@ -44,19 +57,13 @@ export async function createGeofence(
   if (subject === undefined) {
     throw createNotFoundError('person');
   }
+
   const viewers = await listLocationViewers(db, subject.userId, now);
   const shareId = viewers.find((viewer) => viewer.viewerId === watcherId)?.shareId;
   if (shareId === undefined) {
     throw createForbiddenError(`${subject.displayName} isn't sharing their location with you.`);
   }
-  const geofences = await listGeofences(context, watcherId);
-  if (
-    geofences.filter(({ subjectId }) => subjectId === subject.userId).length >=
-    MAX_GEOFENCES_PER_PERSON
-  ) {
-    const message = `You can set up to ${MAX_GEOFENCES_PER_PERSON} alerts for one person.`;
-    throw createConflictError('geofence_limit', message);
-  }
+  await checkGeofenceLimit(context, watcherId, subject.userId);
 
   const { location } = subject;
   const row = await insertGeofence(db, {

@@ -50,7 +50,7 @@ export async function claimInvitations(db: Db, { id, email }: UserRow): Promise<
   }
 }
 
-/** Hides the sender's invitations and item shares from the recipient. The sender still sees them. */
+/** Hides the sender's invitations and item shares from the recipient only. */
 export async function detachInvitations(
   db: Db,
   senderId: string,
