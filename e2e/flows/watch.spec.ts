@@ -1,5 +1,14 @@
-import { fillField, getButton, tapButtons, waitForText } from '../actions';
-import { addFriend, expect, reportLocation, signInDevice, STUDIO, test } from '../support';
+import { fillField, getButton, openTab, tapButtons, waitForText } from '../actions';
+import {
+  addFriend,
+  addItem,
+  expect,
+  reportItemLocation,
+  reportLocation,
+  signInDevice,
+  STUDIO,
+  test,
+} from '../support';
 
 test('a newly signed-in watch rings the phone', async ({
   backend,
@@ -32,6 +41,26 @@ test("a watch hands a friend's coordinates to its maps app", async ({
   });
 
   await tapButtons(watch.page, 'People', 'Noor', 'Directions');
+
+  await expect.poll(watch.getRecords).toMatchObject({ openedDirections: [STUDIO] });
+});
+
+test('an approval on the phone gives a watch directions to an item', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const ada = await createAccount('Ada');
+  await reportItemLocation(ada, await addItem(ada), STUDIO);
+  const phone = await openPhone(ada);
+  const watch = await openPhone(await signInDevice(ada, { kind: 'watch', name: 'Watch' }), {
+    modelName: 'roundWatch',
+    accountKeyState: { secret: null },
+  });
+  await tapButtons(watch.page, 'Items', 'Keys', 'Directions');
+
+  await openTab(phone.page, 'Items');
+  await tapButtons(phone.page, 'Approve Watch?', 'Approve');
+  await tapButtons(watch.page, 'Directions');
 
   await expect.poll(watch.getRecords).toMatchObject({ openedDirections: [STUDIO] });
 });

@@ -30,6 +30,16 @@ for (const modelName of ['roundWatch', 'squareWatch'] as const) {
     await captureState(watch, 'watch-offline', 'Noor');
   });
 
+  test(`${modelName} locked item`, async ({ household, openPhone }) => {
+    const session = await signInDevice(household.ada, { kind: 'watch', name: 'Watch' });
+    const watch = await openPhone(session, { modelName, accountKeyState: { secret: null } });
+
+    await tapButtons(watch.page, 'Items', 'Keys');
+    await captureState(watch, 'watch-itemLocked', 'Tap to unlock');
+    await tapButtons(watch.page, 'Directions');
+    await captureState(watch, 'watch-approval', 'Approve this code');
+  });
+
   test(`${modelName} list states`, async ({ context, createAccount, openPhone }) => {
     await failRoute(context, routes.listWatchDevices);
     const resumeRoute = await suspendRoute(context, routes.listWatchDevices);

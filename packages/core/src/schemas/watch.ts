@@ -15,7 +15,7 @@ export const watchDeviceSchema = deviceSchema
   .extend({ location: watchLocationSchema });
 export type WatchDevice = z.output<typeof watchDeviceSchema>;
 
-/** A watch holds no item key, so it gets the time and source of the newest report and no blob. */
+/** Has the time and source of the newest report. A watch reads the blobs from `GET /items`. */
 export const watchItemSchema = itemSchema
   .pick({ id: true, beaconId: true, name: true, emoji: true })
   .extend({ lastReport: itemReportSchema.pick({ source: true, observedAt: true }).nullable() });

@@ -20,7 +20,8 @@ import { loadCrypto } from './loadCrypto';
 const KEY_RESOURCES: ResourceName[] = ['accountKey', 'keyRequests', 'items', 'itemShares'];
 const RETRY_INTERVAL_MS = MINUTE_MS;
 
-function canHoldKeys({ kind }: Pick<Device, 'kind'>): boolean {
+/** A watch only receives the account key. It has no screen for the recovery key or an approval. */
+function canManageKeys({ kind }: Pick<Device, 'kind'>): boolean {
   return kind === 'phone' || kind === 'tablet';
 }
 
@@ -32,7 +33,7 @@ async function isAccountKeyAbandoned({ api, deviceId, userId }: KeyContext): Pro
   ]);
   const otherDevices = devices.filter(({ id, ownerId }) => ownerId === userId && id !== deviceId);
   return (
-    items.length === 0 && !otherDevices.some((device) => device.isSignedIn && canHoldKeys(device))
+    items.length === 0 && !otherDevices.some((device) => device.isSignedIn && canManageKeys(device))
   );
 }
 
@@ -95,13 +96,13 @@ export function startKeySync(context: KeyContext): () => Promise<void> {
   let isSyncComplete = true;
 
   const syncKeys = coalesceCalls(async () => {
-    if (canHoldKeys(adapters.deviceInfo)) {
-      isSyncComplete = false;
-      await completeKeyRequest(context);
+    isSyncComplete = false;
+    await completeKeyRequest(context);
+    if (canManageKeys(adapters.deviceInfo)) {
       await ensureAccountKey(context);
       await supplyShareEnvelopes(context);
-      isSyncComplete = true;
     }
+    isSyncComplete = true;
   });
 
   for (const name of KEY_RESOURCES) {

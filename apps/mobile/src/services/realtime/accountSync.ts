@@ -1,4 +1,4 @@
-import { resourceNameSchema } from '@nearhand/core';
+import { resourceNameSchema, type ResourceName } from '@nearhand/core';
 
 import { getErrorMessage } from '../../lib/errors';
 import type { UnknownBeaconMonitor } from '../alerts/unknownBeaconMonitor';
@@ -9,6 +9,9 @@ import type { NotificationInbox } from '../notificationInbox';
 import type { AccountContext } from '../serviceContext';
 import type { EventChannel } from './eventChannel';
 import { startLiveSync } from './liveSync';
+
+// A watch's screens read the watch lists, so it caches only what the services and unlocking need.
+const WATCH_RESOURCES: ResourceName[] = [...BACKGROUND_RESOURCES, 'accountKey', 'keyRequests'];
 
 interface AccountSyncDependencies {
   channel: EventChannel;
@@ -23,9 +26,8 @@ export function startAccountSync(
   { channel, inbox, itemLocator, unknownBeacons }: AccountSyncDependencies,
 ): void {
   const { adapters, cache, connection, deviceState, outbox, scope } = context;
-  // A watch's screens read the watch lists, so its cache holds only what the services need.
   const resourceNames =
-    adapters.deviceInfo.kind === 'watch' ? BACKGROUND_RESOURCES : resourceNameSchema.options;
+    adapters.deviceInfo.kind === 'watch' ? WATCH_RESOURCES : resourceNameSchema.options;
   const liveSync = startLiveSync(context, channel, resourceNames);
 
   async function removeCachedData(): Promise<void> {
