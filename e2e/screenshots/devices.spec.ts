@@ -78,7 +78,7 @@ test('device history', async ({ household, openPhone }) => {
   await captureState(phone, 'device-historyEmpty', 'No history yet');
 });
 
-test('target device', async ({ household: { ada, tablet }, openPhone }) => {
+test('target device', async ({ context, household: { ada, tablet }, openPhone }) => {
   const phone = await openPhone(ada);
 
   await sendCommand(tablet, { targetId: ada.deviceId, type: 'sound' });
@@ -88,7 +88,10 @@ test('target device', async ({ household: { ada, tablet }, openPhone }) => {
   await captureState(phone, 'target-lost', 'Call the owner');
   await tapButtons(phone.page, "I'm the owner");
   await captureState(phone, 'target-unlock', 'Turn off lost mode');
+  const resumeRoute = await suspendRoute(context, routes.acknowledgeCommand);
   await sendCommand(tablet, { targetId: ada.deviceId, type: 'erase' });
+  await captureState(phone, 'target-erasing', 'erased from this device');
+  resumeRoute();
   await captureState(phone, 'target-erased', 'Send code');
 });
 

@@ -48,3 +48,18 @@ test('guest', async ({ backend, household, openPhone }) => {
   await tapButtons(page, 'Work laptop');
   await captureState(phone, 'signIn-guestDetail', 'Directions');
 });
+
+test('unreadable storage', async ({ createAccount, openPhone }) => {
+  const phone = await openPhone(await createAccount('Ada'));
+  await phone.page.addInitScript(() => {
+    // The fixture fails a test on any crash report, and this failure causes one.
+    window.reportError = () => undefined;
+    Storage.prototype.getItem = () => {
+      throw new Error('Storage is unavailable.');
+    };
+  });
+
+  await phone.restartApp();
+
+  await captureState(phone, 'signIn-storageFailure', 'Something went wrong');
+});
