@@ -88,10 +88,14 @@ async function seedItems({ ada, noor, jonas }: PersonSessions): Promise<void> {
   await reportItemLocation(noor, bike, SAMPLE_ITEMS.bike.position, { ageMs: 25 * MINUTE_MS });
 }
 
-/** Signs in every sample device. When a sample account is missing, recreates them all first. */
+/** Signs in every sample device. When a sample account is incomplete, recreates them all first. */
 export async function seedSampleData(server: ServerAccess): Promise<SampleSessions> {
   const existingSessions = await signInSampleDevices(server);
-  const apis = Object.values(getPersonSessions(existingSessions)).map(({ api }) => api);
+  const accountSessions = [
+    existingSessions.strangerPhone,
+    ...Object.values(getPersonSessions(existingSessions)),
+  ];
+  const apis = accountSessions.map(({ api }) => api);
   const users = await Promise.all(apis.map((api) => api.request(routes.getUser, {})));
   if (users.every((user) => user.isProfileComplete)) {
     return existingSessions;
@@ -107,5 +111,9 @@ export async function seedSampleData(server: ServerAccess): Promise<SampleSessio
   await seedSavedLocations(personSessions);
   await seedItems(personSessions);
   await seedDevices(sessions);
+  // One profile is completed last, so that the next start repeats an interrupted run.
+  await sessions.strangerPhone.api.request(routes.updateUser, {
+    body: { displayName: 'Stranger' },
+  });
   return sessions;
 }

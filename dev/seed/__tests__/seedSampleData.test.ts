@@ -1,3 +1,4 @@
+import type { HttpRequest } from '@nearhand/client';
 import { routes } from '@nearhand/core';
 import { expect, it, onTestFinished } from 'vitest';
 
@@ -7,12 +8,16 @@ import { SAMPLE_DEVICES } from '../sampleDevices';
 import { signInSampleDevice } from '../sampleSession';
 import { seedSampleData } from '../seedSampleData';
 
-async function startSeededBackend() {
+async function startEmptyBackend() {
   const inbox = await startInbox(0);
   onTestFinished(inbox.close);
   const backend = await startTemporaryBackend(inbox);
   onTestFinished(backend.close);
+  return backend;
+}
 
+async function startSeededBackend() {
+  const backend = await startEmptyBackend();
   await seedSampleData(backend);
   return backend;
 }
@@ -37,4 +42,19 @@ it('restores a sample account that was deleted', async () => {
   const ada = await signInSampleDevice(backend, SAMPLE_DEVICES.adaTablet);
   const { people } = await ada.api.request(routes.listPeople, {});
   expect(people.map(({ displayName }) => displayName).sort()).toEqual(['Jonas', 'Mika', 'Noor']);
+});
+
+it('completes the sample data after an interrupted run', async () => {
+  const backend = await startEmptyBackend();
+  const sendRequest = (request: HttpRequest) =>
+    request.path === routes.createItem.path
+      ? Promise.reject(new Error('Interrupted.'))
+      : backend.transport.sendRequest(request);
+  const transport = { ...backend.transport, sendRequest };
+  await expect(seedSampleData({ ...backend, transport })).rejects.toThrow('Interrupted.');
+
+  const { adaTablet } = await seedSampleData(backend);
+
+  const { items } = await adaTablet.api.request(routes.listItems, {});
+  expect(items.map(({ name }) => name).sort()).toEqual(['Backpack', 'Bike', 'Keys']);
 });
