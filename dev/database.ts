@@ -12,12 +12,9 @@ import { describeError } from '../apps/server/src/logger';
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/nearhand_dev';
 const ENV_FILE_URL = new URL('../.env', import.meta.url);
 
-// The name changes with the migrations, so a template is never out of date.
-const TEMPLATE_NAME = `nearhand_template_${hashText(JSON.stringify(MIGRATION_SCRIPTS)).slice(0, 12)}`;
-
 export interface TemporaryDatabase {
   url: string;
-  /** Closes any connections that are still open. */
+  /** Rejects if a connection to the database is still open after 5 s. */
   drop: () => Promise<void>;
 }
 
@@ -33,6 +30,12 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;
+}
+
+/** Depends on the migrations, and on the role, because only a template's owner may copy it. */
+function getTemplateName(databaseUrl: string): string {
+  const hash = hashText(JSON.stringify([new URL(databaseUrl).username, MIGRATION_SCRIPTS]));
+  return `nearhand_template_${hash.slice(0, 12)}`;
 }
 
 function createConnectionError(databaseUrl: string, cause: unknown): Error {
@@ -85,14 +88,16 @@ async function lockDatabaseName(client: pg.Client, name: string): Promise<{ exis
 
 /** Nothing may be connected to a template, so it gets its name only after its migration. */
 function prepareTemplate(databaseUrl: string): Promise<void> {
+  const templateName = getTemplateName(databaseUrl);
+
   return runAsAdministrator(databaseUrl, async (client) => {
-    if ((await lockDatabaseName(client, TEMPLATE_NAME)).exists) {
+    if ((await lockDatabaseName(client, templateName)).exists) {
       return;
     }
 
-    const draftName = `${TEMPLATE_NAME}_draft`;
+    const draftName = `${templateName}_draft`;
     await prepareDatabase(replaceDatabaseName(databaseUrl, draftName));
-    await client.query(`alter database ${draftName} rename to ${TEMPLATE_NAME}`);
+    await client.query(`alter database ${draftName} rename to ${templateName}`);
   });
 }
 
@@ -102,7 +107,7 @@ export async function createTemporaryDatabase({
 } = {}): Promise<TemporaryDatabase> {
   const databaseUrl = getDatabaseUrl();
   const name = `nearhand_temporary_${randomBytes(8).toString('hex')}`;
-  const templateName = isMigrated ? TEMPLATE_NAME : 'template1';
+  const templateName = isMigrated ? getTemplateName(databaseUrl) : 'template1';
 
   await prepareTemplate(databaseUrl);
   await runAsAdministrator(databaseUrl, (client) =>
@@ -111,7 +116,6 @@ export async function createTemporaryDatabase({
 
   return {
     url: replaceDatabaseName(databaseUrl, name),
-    drop: () =>
-      runAsAdministrator(databaseUrl, (client) => client.query(`drop database ${name} (force)`)),
+    drop: () => runAsAdministrator(databaseUrl, (client) => client.query(`drop database ${name}`)),
   };
 }
