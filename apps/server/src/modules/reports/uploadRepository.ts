@@ -44,9 +44,6 @@ export interface UpdatedDevice {
 /** Resolves after the commit, with undefined when the device no longer exists. */
 export type UploadWriter = (upload: Upload) => Promise<UpdatedDevice | undefined>;
 
-// An upload holds up to 500 reports. Smaller statements let PostgreSQL use several cores.
-const MAX_UPLOADS_PER_STATEMENT = 16;
-
 // $1 device ids, $2 reports, $3 battery levels by device id, $4 the current time.
 const STORE_UPLOADS_SQL = `
   with locked as (
@@ -140,5 +137,5 @@ export function createUploadWriter(database: Database, clock: Clock): UploadWrit
 
     const devices = new Map(rows.map((device) => [device.id, device]));
     return uploads.map((upload) => devices.get(upload.deviceId));
-  }, MAX_UPLOADS_PER_STATEMENT);
+  });
 }
